@@ -1,0 +1,72 @@
+"""Operator settings, read from `DESKMATES_*` environment variables and `.env`."""
+
+from pathlib import Path
+from typing import Annotated, Any, Literal, Self
+
+from pydantic import BeforeValidator, Field, SecretStr, ValidationError, model_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+ENVIRONMENT_PREFIX = "DESKMATES_"
+
+
+class SettingsError(Exception):
+    """A setting is missing or invalid."""
+
+
+def _split_comma_separated(value: object) -> object:
+    if isinstance(value, str):
+        return [item.strip() for item in value.split(",") if item.strip()]
+    return value
+
+
+CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(_split_comma_separated)]
+HttpUrl = Annotated[str, Field(pattern=r"^https?://[^\s/]+\S*$")]
+SmtpUrl = Annotated[str, Field(pattern=r"^smtps?://(\S+@)?[\w.-]+(:\d{1,5})?/?$")]
+ModelProvider = Literal["openai_compatible"]
+
+
+class Settings(BaseSettings):
+    """One instance is shared by the process. Read a value where it is used, since it can change."""
+
+    model_config = SettingsConfigDict(env_prefix=ENVIRONMENT_PREFIX, env_ignore_empty=True, extra="ignore")
+
+    secret_key: SecretStr = Field(min_length=32)
+    data_directory: Path = Path("data")
+    public_url: HttpUrl = "http://localhost:8000"
+    rate_limits_enabled: bool = True
+
+    smtp_url: SmtpUrl | None = Field(default=None, repr=False)
+    mail_sender: str = "Deskmates <no-reply@localhost>"
+
+    llm_provider: ModelProvider = "openai_compatible"
+    llm_base_url: HttpUrl | None = None
+    llm_api_key: SecretStr | None = None
+    llm_model: str | None = None
+    llm_context_tokens: int = Field(default=32_000, ge=4_000)
+
+    @model_validator(mode="after")
+    def validate_model_settings(self) -> Self:
+        if self.llm_provider == "openai_compatible" and self.llm_api_key and not self.llm_base_url:
+            raise ValueError(
+                "DESKMATES_LLM_BASE_URL is required for DESKMATES_LLM_PROVIDER=openai_compatible"
+            )
+        if (self.llm_api_key or self.llm_base_url) and not self.llm_model:
+            raise ValueError("DESKMATES_LLM_MODEL is required when a model key or base URL is set")
+        return self
+
+    def build_public_url(self, path: str) -> str:
+        return self.public_url.rstrip("/") + path
+
+
+def load_settings(**overrides: Any) -> Settings:
+    """Read the settings, or raise `SettingsError` with the name of each invalid one and no value."""
+    try:
+        return Settings(**{"_env_file": ".env"} | overrides)
+    except ValidationError as error:
+        lines = [
+            f"{ENVIRONMENT_PREFIX}{str(detail['loc'][0]).upper()}: {detail['msg']}"
+            if detail["loc"]
+            else detail["msg"]
+            for detail in error.errors()
+        ]
+        raise SettingsError("\n".join(lines)) from None

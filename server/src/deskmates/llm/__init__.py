@@ -1,0 +1,1 @@
+"""One interface to text models, and a client for each wire protocol."""

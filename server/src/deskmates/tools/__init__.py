@@ -1,0 +1,1 @@
+"""The types with which features declare agent tools."""
