@@ -1,0 +1,1 @@
+"""Signup and sign-in."""

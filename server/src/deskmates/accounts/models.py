@@ -1,0 +1,13 @@
+from sqlmodel import Field
+
+from deskmates.core.models import Record
+
+
+class MagicCode(Record, table=True):
+    """The pending magic sign-in of one address. Its link and its code are redeemed together."""
+
+    __tablename__ = "magic_codes"
+
+    email: str = Field(index=True)
+    code_hash: str
+    attempt_count: int = 0

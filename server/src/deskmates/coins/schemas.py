@@ -1,0 +1,13 @@
+from datetime import datetime
+from uuid import UUID
+
+from deskmates.coins.models import LedgerReason
+from deskmates.core.schemas import ApiModel
+
+
+class CoinLedgerPublic(ApiModel):
+    id: UUID
+    delta: int
+    reason: LedgerReason
+    ref_id: str
+    created_at: datetime

@@ -1,0 +1,1 @@
+"""Background jobs, stored as rows with a due time and a lease."""

@@ -1,0 +1,1 @@
+"""The messages of each agent's thread."""

@@ -1,0 +1,1 @@
+"""Notifications, stored until they are delivered."""

@@ -1,0 +1,1 @@
+"""Users, their sessions and the revision counter of their records."""

@@ -1,0 +1,57 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, String
+from sqlmodel import Field, SQLModel
+
+from deskmates.core.localization import Language
+from deskmates.core.models import OwnedRecord, Record
+
+Tier = Literal["free", "starter", "plus", "pro"]
+
+AGENT_LIMITS: dict[Tier, int] = {"free": 1, "starter": 5, "plus": 15, "pro": 50}
+
+
+class User(Record, table=True):
+    __tablename__ = "users"
+    __table_args__ = (CheckConstraint("coin_balance >= 0", name="coin_balance_not_negative"),)
+
+    email: str = Field(unique=True)
+    is_email_verified: bool = False
+    password_hash: str | None = Field(default=None, repr=False)
+    region: str
+    timezone: str
+    language: Language = Field(default="en", sa_type=String)
+    tier: Tier = Field(default="free", sa_type=String)
+    coin_balance: int = 0
+    revision: int = 0
+
+    @property
+    def agent_limit(self) -> int:
+        return AGENT_LIMITS[self.tier]
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+
+class UserSession(OwnedRecord, table=True):
+    __tablename__ = "user_sessions"
+    __table_args__ = (Index(None, "user_id"),)
+
+    token_hash: str = Field(unique=True)
+    # Until this time the session may set a password without the current one.
+    password_reset_expires_at: datetime | None = None
+
+
+class Tombstone(SQLModel, table=True):
+    """Records the deletion of a synced record, without its content."""
+
+    __tablename__ = "tombstones"
+    __table_args__ = (Index(None, "user_id", "revision"),)
+
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
+    record_type: str = Field(primary_key=True)
+    id: UUID = Field(primary_key=True)
+    revision: int

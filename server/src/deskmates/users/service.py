@@ -1,0 +1,42 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from deskmates.core.database import DatabaseSession
+from deskmates.core.errors import NotFoundError
+from deskmates.users.models import User
+from deskmates.users.schemas import SyncChangedEvent, UserUpdate
+
+
+@dataclass(frozen=True)
+class TimezoneChanged:
+    user: User
+    previous_timezone: str
+
+
+def get_user(session: DatabaseSession, user_id: UUID) -> User:
+    """Load the user. In a write transaction this locks the row, which serializes that user's writes."""
+    loaded_users: dict[UUID, User] = session.info.setdefault("loaded_users", {})
+    if user_id not in loaded_users:
+        user = session.get(User, user_id, with_for_update=not session.is_read_only, populate_existing=True)
+        if user is None:
+            raise NotFoundError(f"No user has id={user_id}")
+        loaded_users[user_id] = user
+    return loaded_users[user_id]
+
+
+def allocate_revision(session: DatabaseSession, user_id: UUID) -> int:
+    """Take the user's next revision and tell their devices to sync after the commit."""
+    user = get_user(session, user_id)
+    user.revision += 1
+    session.publish_latest_event(user_id, SyncChangedEvent(revision=user.revision))
+    return user.revision
+
+
+def update_user(session: DatabaseSession, user_id: UUID, patch: UserUpdate) -> User:
+    user = get_user(session, user_id)
+    previous_timezone = user.timezone
+    user.sqlmodel_update(patch.get_changes())
+    allocate_revision(session, user_id)
+    if user.timezone != previous_timezone:
+        session.run_hooks(TimezoneChanged(user, previous_timezone))
+    return user
