@@ -1,0 +1,52 @@
+"""The features that the server is composed of."""
+
+from deskmates.accounts.router import router as accounts_router
+from deskmates.agents.router import router as agents_router
+from deskmates.agents.service import AgentDeleting
+from deskmates.coins.router import router as coins_router
+from deskmates.core.health import router as health_router
+from deskmates.core.hooks import Hook
+from deskmates.core.resources import Resources
+from deskmates.feature import Feature
+from deskmates.jobs.router import router as jobs_router
+from deskmates.jobs.service import cancel_agent_jobs
+from deskmates.messages.router import router as messages_router
+from deskmates.notes.feature import create_notes_feature
+from deskmates.reminders.feature import create_reminders_feature
+from deskmates.sync.router import router as sync_router
+from deskmates.tasks.feature import create_tasks_feature
+from deskmates.turns.approvals import delete_agent_approvals
+from deskmates.turns.lifecycle import cancel_agent_turns
+from deskmates.turns.model_access import ModelAccess
+from deskmates.turns.router import router as turns_router
+from deskmates.users.router import router as users_router
+
+
+def _create_base_feature() -> Feature:
+    return Feature(
+        routers=[
+            health_router,
+            accounts_router,
+            users_router,
+            agents_router,
+            messages_router,
+            turns_router,
+            jobs_router,
+            coins_router,
+            sync_router,
+        ],
+        hooks=[
+            Hook(AgentDeleting, cancel_agent_jobs),
+            Hook(AgentDeleting, cancel_agent_turns),
+            Hook(AgentDeleting, delete_agent_approvals),
+        ],
+    )
+
+
+def create_features(resources: Resources, model_access: ModelAccess) -> list[Feature]:
+    return [
+        _create_base_feature(),
+        create_tasks_feature(),
+        create_reminders_feature(),
+        create_notes_feature(),
+    ]

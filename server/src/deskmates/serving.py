@@ -1,0 +1,23 @@
+"""The HTTP server."""
+
+import uvicorn
+from fastapi import FastAPI
+
+SHUTDOWN_TIMEOUT_SECONDS = 5
+
+
+def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    config = uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        lifespan="on",
+        ws="websockets-sansio",
+        # Deltas are too small to gain from compression, which costs memory for each socket.
+        ws_per_message_deflate=False,
+        # The access log would hold query strings, and with them magic tokens.
+        access_log=False,
+        log_level="warning",
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+    return uvicorn.Server(config)

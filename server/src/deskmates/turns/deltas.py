@@ -1,0 +1,46 @@
+"""Coalescing of streamed text into `message:delta` events."""
+
+import asyncio
+from uuid import uuid4
+
+from deskmates.core.events import EventQueue
+from deskmates.turns.models import Turn
+from deskmates.turns.schemas import MessageDeltaEvent
+
+COALESCING_INTERVAL_SECONDS = 0.1
+
+
+class DeltaStream:
+    """The text of one model reply. The first fragment is sent at once and later ones in batches."""
+
+    def __init__(self, events: EventQueue, turn: Turn) -> None:
+        self.message_id = uuid4()
+        self._events = events
+        self._user_id = turn.user_id
+        self._agent_id = turn.agent_id
+        self._fragments: list[str] = []
+        self._sent_fragment_count = 0
+        self._sequence = 0
+        self._timer: asyncio.TimerHandle | None = None
+
+    def get_text(self) -> str:
+        return "".join(self._fragments)
+
+    def append_text(self, text: str) -> None:
+        self._fragments.append(text)
+        if self._sequence == 0:
+            self.flush()
+        elif self._timer is None:
+            self._timer = asyncio.get_running_loop().call_later(COALESCING_INTERVAL_SECONDS, self.flush)
+
+    def flush(self) -> None:
+        if self._timer is not None:
+            self._timer.cancel()
+            self._timer = None
+        if text := "".join(self._fragments[self._sent_fragment_count :]):
+            event = MessageDeltaEvent(
+                agent_id=self._agent_id, message_id=self.message_id, sequence=self._sequence, text=text
+            )
+            self._events.publish_event(self._user_id, event)
+            self._sent_fragment_count = len(self._fragments)
+            self._sequence += 1

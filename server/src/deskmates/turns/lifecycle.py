@@ -1,0 +1,146 @@
+"""State changes of a turn: claim, end and recovery."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from deskmates.agents.models import Agent
+from deskmates.agents.service import AgentDeleting
+from deskmates.core.database import DatabaseSession
+from deskmates.core.errors import DeskmatesError
+from deskmates.core.leases import acquire_lease
+from deskmates.core.signals import Signal
+from deskmates.messages.models import Message
+from deskmates.messages.schemas import MessagePublic
+from deskmates.tools.errors import OutcomeUnknownError, ToolError, ToolInterruptedError
+from deskmates.turns.models import Turn
+from deskmates.turns.schemas import MessageDoneEvent, MessageFailedEvent
+from deskmates.turns.transcript import append_turn_message, list_turn_messages, store_call_failure
+from deskmates.users.records import find_record, get_record, save_record
+
+# The key is the agent's id.
+TURN_QUEUED = Signal("turn_queued")
+TURN_CANCELLED = Signal("turn_cancelled")
+
+MAX_AUTOMATIC_ATTEMPT_COUNT = 3
+
+
+class TurnInterruptedError(DeskmatesError):
+    code = "turn_interrupted"
+
+
+@dataclass(frozen=True)
+class TurnEnded:
+    """Passed to hooks with the final message. A failed turn that is retried ends again."""
+
+    turn: Turn
+    message: Message
+
+
+def list_agents_with_queued_turns(session: DatabaseSession) -> Sequence[UUID]:
+    statement = (
+        select(Turn.agent_id).join(Agent).where(Turn.state == "queued", col(Agent.active_turn_id).is_(None))
+    )
+    return session.exec(statement.distinct()).all()
+
+
+def list_turns_to_cancel(session: DatabaseSession) -> Sequence[UUID]:
+    return session.exec(select(Turn.id).where(Turn.state == "running", Turn.is_cancel_requested)).all()
+
+
+def _find_next_turn(session: DatabaseSession, agent_id: UUID) -> Turn | None:
+    statement = select(Turn).filter_by(agent_id=agent_id, state="queued").order_by(col(Turn.sequence))
+    return session.exec(statement.limit(1)).first()
+
+
+def claim_next_turn(session: DatabaseSession, agent_id: UUID) -> Turn | None:
+    """Start the agent's oldest queued turn, unless one is running."""
+    user_id = session.exec(select(Agent.user_id).where(Agent.id == agent_id)).first()
+    agent = find_record(session, Agent, user_id, agent_id) if user_id else None
+    if agent is None or agent.active_turn_id is not None:
+        return None
+    if turn := _find_next_turn(session, agent_id):
+        turn.state = "running"
+        acquire_lease(session, turn)
+        agent.active_turn_id = turn.id
+        save_record(session, agent)
+    return turn
+
+
+def _release_thread(session: DatabaseSession, turn: Turn, agent: Agent) -> None:
+    turn.lease_expires_at = None
+    if agent.active_turn_id == turn.id:
+        agent.active_turn_id = None
+        save_record(session, agent)
+    if _find_next_turn(session, agent.id):
+        session.send_signal(TURN_QUEUED, agent.id)
+
+
+def _interrupt_running_calls(session: DatabaseSession, turn: Turn) -> None:
+    for message in list_turn_messages(session, turn):
+        if message.tool_call and message.tool_call["status"] == "running":
+            error: ToolError
+            if message.tool_effect == "external":
+                error = OutcomeUnknownError(
+                    "The call was interrupted and may have been sent; do not repeat it"
+                )
+            else:
+                error = ToolInterruptedError("The call was interrupted before it returned a result")
+            store_call_failure(session, turn, message.id, error, "interrupted")
+
+
+def end_turn(
+    session: DatabaseSession,
+    turn: Turn,
+    /,
+    outcome: Literal["done", "cancelled"] | DeskmatesError,
+    text: str = "",
+    **column_values: Any,
+) -> None:
+    """Store the turn's final message, publish its outcome and release the thread."""
+    agent = get_record(session, Agent, turn.user_id, turn.agent_id)
+    if outcome != "done":
+        _interrupt_running_calls(session, turn)
+    if isinstance(outcome, DeskmatesError):
+        turn.state = "failed"
+        column_values |= {"status": "failed", "error": outcome.to_response().model_dump()}
+    else:
+        turn.state = outcome
+    message = append_turn_message(
+        session, turn, "agent", text, stopped=outcome == "cancelled", **column_values
+    )
+    session.publish_event(turn.user_id, _build_outcome_event(turn, MessagePublic.model_validate(message)))
+    _release_thread(session, turn, agent)
+    session.run_hooks(TurnEnded(turn, message))
+
+
+def _build_outcome_event(turn: Turn, message: MessagePublic) -> MessageDoneEvent | MessageFailedEvent:
+    if message.error:
+        return MessageFailedEvent(
+            agent_id=turn.agent_id, turn_id=turn.id, error=message.error, message=message
+        )
+    return MessageDoneEvent(agent_id=turn.agent_id, turn_id=turn.id, message=message)
+
+
+def recover_turn(session: DatabaseSession, turn: Turn) -> None:
+    """Restart an abandoned turn that has called no tool; fail any other, so that the user decides."""
+    has_called_tools = any(message.tool_call for message in list_turn_messages(session, turn))
+    if turn.is_cancel_requested:
+        end_turn(session, turn, "cancelled")
+    elif has_called_tools or turn.attempt >= MAX_AUTOMATIC_ATTEMPT_COUNT:
+        end_turn(session, turn, TurnInterruptedError(f"The server stopped during attempt={turn.attempt}"))
+    else:
+        turn.state = "queued"
+        _release_thread(session, turn, get_record(session, Agent, turn.user_id, turn.agent_id))
+
+
+def cancel_agent_turns(session: DatabaseSession, change: AgentDeleting) -> None:
+    statement = select(Turn).where(
+        Turn.agent_id == change.agent.id, col(Turn.state).in_(("queued", "running"))
+    )
+    for turn in session.exec(statement).all():
+        end_turn(session, turn, "cancelled")
+        session.send_signal(TURN_CANCELLED, turn.id)

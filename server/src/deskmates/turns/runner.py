@@ -1,0 +1,75 @@
+"""Runs each thread's queued turns, one at a time and in order."""
+
+import asyncio
+from uuid import UUID
+
+from deskmates.core.background import PeriodicTask, TaskSet, defer_cancellation
+from deskmates.core.errors import convert_exception
+from deskmates.core.leases import LEASE_RENEWAL_INTERVAL_SECONDS, LeaseLostError
+from deskmates.turns.approvals import expire_approvals
+from deskmates.turns.lifecycle import (
+    TURN_CANCELLED,
+    TURN_QUEUED,
+    claim_next_turn,
+    list_agents_with_queued_turns,
+    list_turns_to_cancel,
+    recover_turn,
+)
+from deskmates.turns.loop import TurnDependencies, TurnLoop
+from deskmates.turns.models import Turn
+from deskmates.users.lease_holder import LeaseHolder
+
+POLL_INTERVAL_SECONDS = 2
+APPROVAL_EXPIRY_INTERVAL_SECONDS = 60
+
+
+class TurnRunner:
+    def __init__(self, dependencies: TurnDependencies) -> None:
+        self._dependencies = dependencies
+        self._database = dependencies.resources.database
+        self._tasks = TaskSet()
+        self._leases = LeaseHolder(self._database, Turn, recover_turn)
+        self.periodic_tasks = [
+            PeriodicTask(self._leases.maintain_leases, LEASE_RENEWAL_INTERVAL_SECONDS),
+            PeriodicTask(self._poll_turns, POLL_INTERVAL_SECONDS),
+            PeriodicTask(
+                lambda: self._database.run_transaction(expire_approvals), APPROVAL_EXPIRY_INTERVAL_SECONDS
+            ),
+        ]
+
+    async def __aenter__(self) -> None:
+        await self._leases.recover_after_restart()
+        signals = self._dependencies.resources.signals
+        signals.add_listener(TURN_QUEUED, lambda agent_id: self._start_next_turn(UUID(agent_id)))
+        signals.add_listener(TURN_CANCELLED, self._leases.cancel_task)
+
+    async def __aexit__(self, *_exception_info: object) -> None:
+        await self._tasks.close()
+
+    async def _poll_turns(self) -> None:
+        """Find the work whose signal was lost or was sent before this process started."""
+        for agent_id in await self._database.run_query(list_agents_with_queued_turns):
+            self._start_next_turn(agent_id)
+        for turn_id in await self._database.run_query(list_turns_to_cancel):
+            self._leases.cancel_task(turn_id)
+
+    def _start_next_turn(self, agent_id: UUID) -> None:
+        self._tasks.start_task(self._run_next_turn(agent_id))
+
+    async def _run_next_turn(self, agent_id: UUID) -> None:
+        turn = await self._database.run_transaction(claim_next_turn, agent_id)
+        if turn is None:
+            return
+        loop = TurnLoop(self._dependencies, turn)
+        with self._leases.hold_lease(turn):
+            try:
+                await loop.run_steps()
+            except asyncio.CancelledError:
+                # At shutdown the turn is left to recovery; otherwise the user stopped it.
+                if self._tasks.is_closed:
+                    raise
+                await loop.abort_turn("cancelled")
+            except LeaseLostError:
+                raise
+            except Exception as exception:
+                await defer_cancellation(loop.abort_turn(convert_exception(exception)))
