@@ -1,0 +1,18 @@
+"""The stand-ins that the development entry starts."""
+
+from collections.abc import Callable, Sequence
+from contextlib import AbstractAsyncContextManager
+
+from fastapi import APIRouter
+
+from deskmates.core.settings import Settings
+from dev.mail_sink import start_mail_stand_in
+from dev.scripted_model.stand_in import start_model_stand_in
+
+# Each points the settings at itself unless the real service is configured, and yields its `/dev` routes.
+StandInFactory = Callable[[Settings], AbstractAsyncContextManager[Sequence[APIRouter]]]
+
+STAND_IN_FACTORIES: list[StandInFactory] = [
+    start_mail_stand_in,
+    start_model_stand_in,
+]

@@ -1,0 +1,95 @@
+import shutil
+from datetime import UTC, datetime
+
+import httpx2
+import pytest
+
+from deskmates.core.settings import Settings
+from deskmates.migrations.runner import apply_migrations
+from dev.clock import OffsetClock
+from dev.mail_sink import start_mail_sink
+from dev.model_server import start_model_server
+from tests.support.fake_model import FakeModel
+from tests.support.server import RunningServer
+from tests.support.waiting import TIMEOUT_SECONDS
+
+SECRET_KEY = "test-secret-key-with-32-characters"
+START_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session")
+def migrated_data_directory(tmp_path_factory):
+    data_directory = tmp_path_factory.mktemp("migrated")
+    apply_migrations(Settings(secret_key=SECRET_KEY, data_directory=data_directory))
+    return data_directory
+
+
+@pytest.fixture
+def clock():
+    clock = OffsetClock()
+    clock.set_time(START_TIME)
+    return clock
+
+
+@pytest.fixture
+async def model():
+    model = FakeModel()
+    async with start_model_server(model.create_reply) as model.base_url:
+        yield model
+
+
+@pytest.fixture
+def settings(tmp_path, migrated_data_directory, model):
+    """The server reads this same object, so a test may change it before or after start-up."""
+    return Settings(
+        secret_key=SECRET_KEY,
+        data_directory=shutil.copytree(migrated_data_directory, tmp_path / "data"),
+        rate_limits_enabled=False,
+        llm_provider="openai_compatible",
+        llm_base_url=model.base_url,
+        llm_api_key="server-model-key",
+        llm_model="fake-model",
+    )
+
+
+@pytest.fixture
+async def mail_sink(settings):
+    async with start_mail_sink() as sink:
+        settings.smtp_url = sink.url
+        yield sink
+
+
+@pytest.fixture
+def extra_features():
+    """Override this to hand in tools or job handlers."""
+    return []
+
+
+@pytest.fixture
+async def server(settings, clock, model, extra_features):
+    limits = httpx2.Limits(keepalive_expiry=1)
+    async with httpx2.AsyncClient(timeout=TIMEOUT_SECONDS, limits=limits, trust_env=False) as http_client:
+        server = RunningServer(settings, clock, model, extra_features, http_client)
+        await server.start()
+        yield server
+        await server.stop()
+
+
+@pytest.fixture
+async def user(server):
+    return await server.sign_up()
+
+
+@pytest.fixture
+async def other_user(server):
+    return await server.sign_up()
+
+
+@pytest.fixture
+async def agent(user):
+    return await user.create_agent()
+
+
+@pytest.fixture
+async def socket(user):
+    return await user.connect_socket()
