@@ -1,0 +1,8 @@
+// Each export is an i18next namespace. In alphabetical order.
+export { activity } from './activity';
+export { agents } from './agents';
+export { auth } from './auth';
+export { chat } from './chat';
+export { common } from './common';
+export { notes } from './notes';
+export { settings } from './settings';

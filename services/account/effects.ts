@@ -1,0 +1,26 @@
+import { maintainConnection } from '@/services/realtime/connection';
+
+import type { Account } from './account';
+import { followAccountLanguage, reportDeviceTimezone } from './locale-effects';
+import { clearCache } from './storage-effects';
+
+/** Starts at sign-in and at each launch while signed in. Returns the function that stops it. */
+export type SignInEffect = (account: Account) => () => void;
+
+/** With `expired`, the server already refuses the token, so only local clean-up can succeed. */
+export type SignOutReason = 'requested' | 'expired';
+
+/** Runs before the token is revoked. A failure does not prevent the sign-out. */
+export type SignOutEffect = (account: Account, reason: SignOutReason) => Promise<void>;
+
+export const SIGN_IN_EFFECTS: SignInEffect[] = [
+  // Started in this order.
+  followAccountLanguage,
+  maintainConnection,
+  reportDeviceTimezone,
+];
+
+export const SIGN_OUT_EFFECTS: SignOutEffect[] = [
+  // Run concurrently.
+  clearCache,
+];

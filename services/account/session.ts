@@ -1,0 +1,64 @@
+import { createStore } from 'zustand';
+
+import type { Services } from '@/services/device';
+import {
+  readCredentials,
+  removeCredentials,
+  writeCredentials,
+  type Credentials,
+} from '@/storage/repositories/credentials';
+import type { AuthResponse } from '@/types/api.generated';
+import { logUnexpectedError } from '@/utils/app-error';
+
+import { Account } from './account';
+import { SIGN_OUT_EFFECTS, type SignOutReason } from './effects';
+
+export interface SessionState {
+  account: Account | null;
+  /** True from a reset request or a magic sign-in until the password screen has been offered. */
+  shouldSetPassword: boolean;
+  signOutReason: SignOutReason | null;
+}
+
+/** Tracks who is signed in, and creates and stops their `Account`. */
+export class Session {
+  readonly store = createStore<SessionState>(() => ({
+    account: null,
+    shouldSetPassword: false,
+    signOutReason: null,
+  }));
+
+  constructor(private readonly services: Services) {}
+
+  async restore(): Promise<void> {
+    const credentials = await readCredentials(this.services.secureStorage);
+    if (credentials) await this.openAccount(credentials, false);
+  }
+
+  async signIn({ token, user, shouldSetPassword }: AuthResponse): Promise<void> {
+    await writeCredentials(this.services.secureStorage, { token, user });
+    await this.openAccount({ token, user }, shouldSetPassword);
+  }
+
+  /** Signs out on the device at once, then tells the server if it can be reached. */
+  async signOut(reason: SignOutReason): Promise<void> {
+    const { account } = this.store.getState();
+    if (!account) return;
+    account.stop();
+    this.store.setState({ account: null, signOutReason: reason });
+    await removeCredentials(this.services.secureStorage).catch(logUnexpectedError);
+    await Promise.all(
+      SIGN_OUT_EFFECTS.map((runEffect) => runEffect(account, reason).catch(logUnexpectedError)),
+    );
+    if (reason === 'requested') await account.api.post('/auth/logout').catch(logUnexpectedError);
+  }
+
+  private async openAccount(credentials: Credentials, shouldSetPassword = false): Promise<void> {
+    this.store.getState().account?.stop();
+    const account: Account = new Account(this.services, credentials, () => {
+      if (this.store.getState().account === account) void this.signOut('expired');
+    });
+    await account.start();
+    this.store.setState({ account, shouldSetPassword, signOutReason: null });
+  }
+}

@@ -1,0 +1,123 @@
+import { COLLECTION_NAMES } from '@/constants/collections';
+import type { Account } from '@/services/account/account';
+import { removeCache, removeObsoleteCaches } from '@/storage/repositories/cache-keys';
+import { createRecordCache, type RecordCache } from '@/storage/repositories/record-cache';
+import { createThreadCache, type ThreadCache } from '@/storage/repositories/thread-cache';
+import type { Collections } from '@/stores/record-store';
+import type { MessagePublic } from '@/types/api.generated';
+import { logUnexpectedError } from '@/utils/app-error';
+import { createSerialQueue } from '@/utils/serial-queue';
+
+import { applyServerChanges } from './apply-changes';
+
+const WRITE_DELAY_MS = 500;
+
+/** Copies the record and thread stores to device storage and back. Failures are only logged. */
+export class AccountCache {
+  private readonly recordCache: RecordCache;
+  private readonly threadCache: ThreadCache;
+  private readonly runSerially = createSerialQueue();
+  private readonly threadRestorations = new Map<string, Promise<void>>();
+  private readonly writtenMessages = new Map<string, MessagePublic[]>();
+  private writtenCollections: Partial<Collections> = {};
+  private subscriptions: (() => void)[] = [];
+  private writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly account: Account) {
+    this.recordCache = createRecordCache(account.services.keyValueStorage, account.userId);
+    this.threadCache = createThreadCache(account.services.keyValueStorage, account.userId);
+  }
+
+  /** Fills the record store from the cache, then writes later changes until `clear`. */
+  async start(): Promise<void> {
+    await this.restoreRecords().catch(logUnexpectedError);
+    this.subscriptions = [
+      this.account.records.subscribe(() => this.scheduleWrite()),
+      this.account.threads.subscribe(({ threads }, previous) => {
+        const hasNewMessages = Object.entries(threads).some(
+          ([agentId, { messages }]) => messages !== previous.threads[agentId]?.messages,
+        );
+        if (hasNewMessages) this.scheduleWrite();
+      }),
+    ];
+  }
+
+  /** Adds a thread's cached page to the thread store, once. */
+  restoreThread(agentId: string): Promise<void> {
+    const restoration =
+      this.threadRestorations.get(agentId) ?? this.readThread(agentId).catch(logUnexpectedError);
+    this.threadRestorations.set(agentId, restoration);
+    return restoration;
+  }
+
+  /** Writes pending changes now. */
+  flush(): Promise<void> {
+    clearTimeout(this.writeTimer);
+    this.writeTimer = undefined;
+    return this.runSerially(async () => {
+      await this.writeThreads();
+      await this.writeRecords();
+    }).catch(logUnexpectedError);
+  }
+
+  stop(): void {
+    clearTimeout(this.writeTimer);
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  clear(): Promise<void> {
+    const { services, userId } = this.account;
+    return this.runSerially(() => removeCache(services.keyValueStorage, userId)).catch(
+      logUnexpectedError,
+    );
+  }
+
+  private scheduleWrite(): void {
+    this.writeTimer ??= setTimeout(() => void this.flush(), WRITE_DELAY_MS);
+  }
+
+  private async restoreRecords(): Promise<void> {
+    const { records, services, userId } = this.account;
+    await removeObsoleteCaches(services.keyValueStorage, userId);
+    const snapshot = await this.recordCache.read();
+    if (!snapshot) return;
+    records.getState().applyChanges({ ...snapshot.records, user: snapshot.user });
+    // The cursor does not cover a collection that was added by a later release.
+    if (snapshot.cursor !== null && COLLECTION_NAMES.every((name) => name in snapshot.records)) {
+      records.setState({ cursor: snapshot.cursor });
+      this.writtenCollections = records.getState().collections;
+    }
+  }
+
+  private async readThread(agentId: string): Promise<void> {
+    const messages = await this.threadCache.read(agentId);
+    if (this.account.threads.getState().threads[agentId]?.isCurrent) return;
+    applyServerChanges(this.account, { messages });
+  }
+
+  private async writeRecords(): Promise<void> {
+    const { collections, cursor, user } = this.account.records.getState();
+    for (const agentId of Object.keys(this.writtenCollections.agents ?? {})) {
+      if (!collections.agents[agentId]) await this.threadCache.remove(agentId);
+    }
+    const changedNames = COLLECTION_NAMES.filter(
+      (name) => collections[name] !== this.writtenCollections[name],
+    );
+    const records = Object.fromEntries(
+      changedNames.map((name) => [name, Object.values(collections[name])]),
+    );
+    await this.recordCache.write({ cursor, user, records });
+    this.writtenCollections = collections;
+  }
+
+  private async writeThreads(): Promise<void> {
+    for (const agentId of Object.keys(this.account.threads.getState().threads)) {
+      // Without this, one synced message would replace the cached page of an unopened thread.
+      await this.restoreThread(agentId);
+      const messages = this.account.threads.getState().threads[agentId]?.messages ?? [];
+      if (messages === this.writtenMessages.get(agentId)) continue;
+      await this.threadCache.write(agentId, messages);
+      this.writtenMessages.set(agentId, messages);
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import { COLLECTION_NAMES } from '@/constants/collections';
+import type { Account } from '@/services/account/account';
+import type { RecordDeletion, RecordVersion } from '@/stores/record-store';
+import type { ResponseBody } from '@/types/api';
+import type { SyncPage } from '@/types/api.generated';
+import { logUnexpectedError } from '@/utils/app-error';
+import { createSerialQueue } from '@/utils/serial-queue';
+
+import { applyServerChanges } from './apply-changes';
+import { createBackoff } from './backoff';
+
+/** Pulls `GET /sync` into the account's stores. */
+export class Synchronizer {
+  private readonly runSerially = createSerialQueue();
+  private readonly backoff = createBackoff(() => void this.pull());
+  private queuedPull: Promise<void> | null = null;
+  private isStopped = false;
+
+  constructor(private readonly account: Account) {}
+
+  /**
+   * Reads everything that changed up to now. Calls made during a pull share one further pull.
+   * Never rejects: a failure is reported in the connection store and retried.
+   */
+  pull(): Promise<void> {
+    this.queuedPull ??= this.runSerially(async () => {
+      this.queuedPull = null;
+      if (this.isStopped) return;
+      try {
+        const { cursor } = this.account.records.getState();
+        await (cursor === null ? this.pullSnapshot() : this.pullChanges(cursor));
+        this.account.connection.setState({ hasSyncFailed: false });
+        this.backoff.resetDelay();
+      } catch (error) {
+        logUnexpectedError(error);
+        this.account.connection.setState({ hasSyncFailed: true });
+        if (!this.isStopped) this.backoff.schedule();
+      }
+    });
+    return this.queuedPull;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.backoff.cancel();
+  }
+
+  private async pullPage(cursor: string | undefined): Promise<SyncPage> {
+    const { data } = await this.account.api.get<SyncPage>('/sync', { params: { cursor } });
+    applyServerChanges(this.account, data);
+    return data;
+  }
+
+  private async pullChanges(cursor: string): Promise<void> {
+    let page: SyncPage | undefined;
+    do {
+      page = await this.pullPage(page?.cursor ?? cursor);
+      this.account.records.setState({ cursor: page.cursor });
+    } while (page.hasMore);
+  }
+
+  private async pullSnapshot(): Promise<void> {
+    const { api, records, threads } = this.account;
+
+    // A snapshot lists no deletions, so a cached record that it does not include was deleted.
+    const missingRecords = new Map<string, RecordDeletion>();
+    for (const recordType of COLLECTION_NAMES) {
+      const cachedRecords = Object.values<RecordVersion>(
+        records.getState().collections[recordType],
+      );
+      for (const { id, revision } of cachedRecords)
+        missingRecords.set(id, { recordType, id, revision });
+    }
+
+    // Pages come in revision order, so the home screen's agents could be on the last one.
+    const { data: agents } = await api.get<ResponseBody<'/agents', 'get'>>('/agents');
+    applyServerChanges(this.account, { agents: agents.items });
+
+    let page: SyncPage | undefined;
+    do {
+      page = await this.pullPage(page?.cursor);
+      for (const name of COLLECTION_NAMES)
+        page[name]?.forEach(({ id }) => missingRecords.delete(id));
+    } while (page.hasMore);
+
+    applyServerChanges(this.account, { deletions: [...missingRecords.values()] });
+    records.setState({ cursor: page.cursor });
+    // A snapshot has no messages, so a thread opened meanwhile may have missed some.
+    Object.keys(threads.getState().threads).forEach(threads.getState().invalidateThread);
+  }
+}

@@ -1,0 +1,73 @@
+import type { OutboxEntry } from '@/services/outbox/outbox';
+import type { MessagePublic } from '@/types/api.generated';
+
+export type ThreadItem = { key: string } & (
+  | {
+      type: 'stored';
+      message: MessagePublic;
+      showsDay: boolean;
+      showsAuthor: boolean;
+      isLatest: boolean;
+    }
+  // A null `messageId` is a running turn that has produced no text yet.
+  | { type: 'streaming'; messageId: string | null; showsAuthor: boolean }
+  | { type: 'queued'; entry: OutboxEntry<'message'> }
+);
+
+interface ThreadContent {
+  messages: MessagePublic[];
+  streamIds: string[];
+  outboxEntries: OutboxEntry<'message'>[];
+  isTurnRunning: boolean;
+  getDayOffset(instant: string): number;
+}
+
+function hasContent(message: MessagePublic): boolean {
+  const { text, toolCall, error, stopped, cards, attachments } = message;
+  return Boolean(text || toolCall || error || stopped || cards.length || attachments.length);
+}
+
+/** Orders a thread's rows. A row keeps its key when it turns from queued or streamed to stored. */
+export function buildThreadItems(content: ThreadContent): ThreadItem[] {
+  const { streamIds, outboxEntries, isTurnRunning, getDayOffset } = content;
+  const messages = content.messages.filter(hasContent);
+  const items: ThreadItem[] = [];
+  let previousDayOffset: number | undefined;
+  let isAfterAgentRow = false;
+
+  for (const message of messages) {
+    const isFromUser = message.role === 'user';
+    const key = (isFromUser && message.clientMessageId) || message.id;
+    const dayOffset = getDayOffset(message.createdAt);
+    const showsDay = dayOffset !== previousDayOffset;
+    const showsAuthor = !isFromUser && (showsDay || !isAfterAgentRow);
+    items.push({
+      type: 'stored',
+      key,
+      message,
+      showsDay,
+      showsAuthor,
+      isLatest: message === messages.at(-1),
+    });
+    previousDayOffset = dayOffset;
+    isAfterAgentRow = !isFromUser;
+  }
+
+  for (const messageId of streamIds.length === 0 && isTurnRunning ? [null] : streamIds) {
+    items.push({
+      type: 'streaming',
+      key: messageId ?? 'typing',
+      messageId,
+      showsAuthor: !isAfterAgentRow,
+    });
+    isAfterAgentRow = true;
+  }
+
+  // Sync can deliver a message whose acknowledgement was lost and whose entry is still queued.
+  const storedIds = new Set(messages.map(({ clientMessageId }) => clientMessageId));
+  for (const entry of outboxEntries) {
+    const key = entry.payload.clientMessageId;
+    if (!storedIds.has(key)) items.push({ type: 'queued', key, entry });
+  }
+  return items;
+}
