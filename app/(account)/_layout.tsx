@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AccountProvider } from '@/components/providers/AccountProvider';
+
+// Puts the agent grid beneath a screen that a link opens, so that Back leads home.
+export const unstable_settings = { anchor: 'index' };
+
+export default function AccountLayout(): ReactElement {
+  return (
+    <AccountProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AgentLoader } from '@/components/agents/AgentLoader';
+import { ThreadScreen } from '@/components/chat/ThreadScreen';
+
+export default function ThreadRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <AgentLoader agentId={id}>{(agent) => <ThreadScreen agent={agent} />}</AgentLoader>;
+}

@@ -1,0 +1,1 @@
+export { ArchivedAgentsScreen as default } from '@/components/agents/ArchivedAgentsScreen';

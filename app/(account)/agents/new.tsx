@@ -1,0 +1,1 @@
+export { AgentFormScreen as default } from '@/components/agents/form/AgentFormScreen';

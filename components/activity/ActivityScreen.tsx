@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/common/Screen';
+import { SegmentedTabs } from '@/components/common/SegmentedTabs';
+import { spacing } from '@/constants/theme';
+import { useText } from '@/hooks/use-text';
+
+import { ACTIVITY_TABS } from './activity-tabs';
+
+export function ActivityScreen({ tabName }: { tabName?: string }): ReactElement {
+  const getText = useText();
+  const selectedTab = ACTIVITY_TABS.find(({ name }) => name === tabName) ?? ACTIVITY_TABS[0];
+  return (
+    <Screen title={getText('activity:title')}>
+      <View style={styles.tabs}>
+        <SegmentedTabs
+          tabs={ACTIVITY_TABS.map(({ name, labelKey }) => ({
+            value: name,
+            label: getText(labelKey),
+          }))}
+          selectedValue={selectedTab.name}
+          onSelect={(tab) => router.setParams({ tab })}
+        />
+      </View>
+      <selectedTab.Content />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+import type { AgentPublic } from '@/types/api.generated';
+
+import { IdentitySection } from './IdentitySection';
+import { InstructionsSection } from './InstructionsSection';
+
+export interface AgentFormSectionProps {
+  /** The agent being edited; undefined while creating one. */
+  agent?: AgentPublic;
+}
+
+/** A section reads and writes `AgentFormValues` through Formik's `useField`. */
+export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
+  // From top to bottom.
+  IdentitySection,
+  InstructionsSection,
+];

@@ -1,0 +1,84 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useThreadItems } from '@/hooks/chat/use-thread-items';
+import { useThreadPages } from '@/hooks/chat/use-thread-pages';
+import type { AgentPublic } from '@/types/api.generated';
+import type { ThreadItem } from '@/utils/thread-items';
+
+import { EmptyThread } from './EmptyThread';
+import { ThreadRow } from './message/ThreadRow';
+import { OlderPageIndicator } from './OlderPageIndicator';
+
+// The list follows new content only within this fraction of its height from the end.
+const FOLLOW_THRESHOLD = 0.2;
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+const getItemKey = (item: ThreadItem): string => item.key;
+const getItemType = (item: ThreadItem): string =>
+  item.type === 'stored' ? item.message.role : item.type;
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + FOLLOW_THRESHOLD);
+}
+
+export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
+  const items = useThreadItems(agent);
+  const pages = useThreadPages(agent.id);
+  const list = useRef<FlashListRef<ThreadItem>>(null);
+  const isFollowing = useRef(true);
+
+  // Sending a message returns to the end from anywhere in the history.
+  const lastItem = items.at(-1);
+  const lastQueuedKey = lastItem?.type === 'queued' ? lastItem.key : null;
+  useEffect(() => {
+    if (lastQueuedKey !== null) list.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedKey]);
+
+  // The keyboard, a banner or a taller composer shrinks the list without changing its content.
+  function keepEndVisible(): void {
+    if (isFollowing.current) list.current?.scrollToEnd({ animated: false });
+  }
+
+  const { id, name, icon } = agent;
+  const renderItem = useCallback<ListRenderItem<ThreadItem>>(
+    ({ item }) => <ThreadRow item={item} agentId={id} agentName={name} agentIcon={icon} />,
+    [id, name, icon],
+  );
+
+  if (items.length === 0) return <EmptyThread agent={agent} pages={pages} />;
+  return (
+    <View style={styles.container} onLayout={keepEndVisible}>
+      <FlashList
+        ref={list}
+        testID="thread-list"
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        drawDistance={500}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={({ nativeEvent }) => {
+          isFollowing.current = isNearEnd(nativeEvent);
+        }}
+        onStartReached={pages.hasOlderPage ? pages.loadNextPage : undefined}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={<OlderPageIndicator pages={pages} />}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+
+import type { MessagePublic } from '@/types/api.generated';
+
+import { NoteCardView } from './NoteCardView';
+import { ReminderCardView } from './ReminderCardView';
+import { TaskCardView } from './TaskCardView';
+
+type MessageCard = MessagePublic['cards'][number];
+type CardKind = MessageCard['kind'];
+
+export interface CardProps<Kind extends CardKind = CardKind> {
+  card: Extract<MessageCard, { kind: Kind }>;
+  message: MessagePublic;
+}
+
+/** A card whose kind has no renderer is not shown, so a newer server breaks no older app. */
+export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind>> } = {
+  note: NoteCardView,
+  reminder: ReminderCardView,
+  task: TaskCardView,
+};

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import type { DraftEditor } from '@/hooks/chat/use-draft';
+import type { AgentPublic } from '@/types/api.generated';
+
+import { LengthWarning } from './LengthWarning';
+import { SendButton } from './SendButton';
+
+export interface ComposerPartProps extends DraftEditor {
+  agent: AgentPublic;
+}
+
+/** Above the text field, or at the start or the end of the toolbar beneath it. */
+export type ComposerSlot = 'header' | 'leading' | 'trailing';
+
+export const COMPOSER_PARTS: { slot: ComposerSlot; Part: ComponentType<ComposerPartProps> }[] = [
+  { slot: 'header', Part: LengthWarning },
+  { slot: 'trailing', Part: SendButton },
+];

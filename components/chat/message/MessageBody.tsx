@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { MessageCards } from '@/components/chat/cards/MessageCards';
+import { Banner } from '@/components/common/Banner';
+
+import { Bubble, UserBubble } from './Bubble';
+import { MarkdownText } from './MarkdownText';
+import type { MessagePartProps } from './message-parts';
+import { ToolCallChip } from './ToolCallChip';
+
+export function MessageBody({ message }: MessagePartProps): ReactElement {
+  const { id, role, text, toolCall } = message;
+  // The key resets the chip's state when the list reuses this row for another message.
+  if (toolCall) return <ToolCallChip key={id} message={message} toolCall={toolCall} />;
+
+  function renderText(): ReactElement | null {
+    if (text === '') return null;
+    if (role === 'user') return <UserBubble text={text} />;
+    if (role === 'tool') return <Banner icon="information-outline" text={text} />;
+    return (
+      <Bubble author="agent">
+        <MarkdownText text={text} />
+      </Bubble>
+    );
+  }
+
+  return (
+    <>
+      {renderText()}
+      <MessageCards message={message} />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { useStreamedText } from '@/hooks/chat/use-thread-items';
+
+import { Bubble } from './Bubble';
+import { MarkdownText } from './MarkdownText';
+import { ProgressDots } from './ProgressDots';
+
+interface StreamingRowProps {
+  agentId: string;
+  messageId: string | null;
+}
+
+/** The only subscriber to streamed text, and so the only row that a delta renders. */
+export function StreamingRow({ agentId, messageId }: StreamingRowProps): ReactElement {
+  const text = useStreamedText(agentId, messageId);
+  return (
+    <Bubble author="agent">{text === '' ? <ProgressDots /> : <MarkdownText text={text} />}</Bubble>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+
+import type { MessagePublic } from '@/types/api.generated';
+
+import { MessageBody } from './MessageBody';
+import { MessageTime } from './MessageTime';
+import { TurnFailure } from './TurnFailure';
+
+export interface MessagePartProps {
+  message: MessagePublic;
+  /** Whether no stored message follows this one. */
+  isLatest: boolean;
+}
+
+/** The parts of a stored message. A part renders null for the messages it does not apply to. */
+export const MESSAGE_PARTS: ComponentType<MessagePartProps>[] = [
+  // From top to bottom.
+  MessageBody,
+  TurnFailure,
+  MessageTime,
+];

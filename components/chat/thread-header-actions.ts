@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+import { EditAgentButton } from '@/components/agents/EditAgentButton';
+import type { AgentPublic } from '@/types/api.generated';
+
+export const THREAD_HEADER_ACTIONS: ComponentType<{ agent: AgentPublic }>[] = [
+  // From left to right.
+  EditAgentButton,
+];

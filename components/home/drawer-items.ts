@@ -1,0 +1,23 @@
+import type { Href } from 'expo-router';
+
+import type { IconName } from '@/components/common/Icon';
+import { tints } from '@/constants/theme';
+import type { TextKey } from '@/hooks/use-text';
+
+interface DrawerItem {
+  labelKey: TextKey;
+  icon: IconName;
+  tint: string;
+  href: Href;
+}
+
+export const DRAWER_ITEMS: DrawerItem[] = [
+  { labelKey: 'activity:title', icon: 'bell-outline', tint: tints.violet, href: '/activity' },
+  {
+    labelKey: 'agents:archive.title',
+    icon: 'archive-outline',
+    tint: tints.orange,
+    href: '/agents/archived',
+  },
+  { labelKey: 'settings:title', icon: 'cog-outline', tint: tints.slate, href: '/settings' },
+];

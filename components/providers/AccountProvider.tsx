@@ -1,0 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { AccountContext } from '@/hooks/use-account';
+import { useSession } from '@/hooks/use-session';
+
+/** Provides the account to its screens and to the dialogs and sheets that they open. */
+export function AccountProvider({ children }: PropsWithChildren): ReactElement | null {
+  const { account } = useSession();
+  if (!account) return null;
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={account.queryClient}>
+        <Portal.Host>{children}</Portal.Host>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+
+import type { TextKey } from '@/hooks/use-text';
+
+import { AccountRow } from './AccountRow';
+import { AppearanceRow } from './AppearanceRow';
+import { LanguageRow } from './LanguageRow';
+import { PasswordRow } from './PasswordRow';
+import { SignOutRow } from './SignOutRow';
+
+interface SettingsGroup {
+  titleKey?: TextKey;
+  /** Each renders a `ListRow`, or null when it does not apply. */
+  rows: ComponentType[];
+}
+
+export const SETTINGS_GROUPS: SettingsGroup[] = [
+  {
+    titleKey: 'settings:groups.account',
+    rows: [
+      // Identity and credentials.
+      AccountRow,
+      PasswordRow,
+    ],
+  },
+  {
+    titleKey: 'settings:groups.preferences',
+    rows: [
+      // How the app looks and behaves.
+      AppearanceRow,
+      LanguageRow,
+    ],
+  },
+  {
+    rows: [
+      // Actions that end the session.
+      SignOutRow,
+    ],
+  },
+];

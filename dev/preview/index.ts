@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/components/providers/register-app';
+import { deviceLocale } from '@/services/device/locale';
+import { createSocket } from '@/services/realtime/socket';
+import { asyncKeyValueStorage } from '@/storage/adapters/key-value-storage';
+
+import { previewNetwork } from './services/network';
+import { previewSecureStorage } from './services/secure-storage';
+import { getPreviewServerUrl } from './services/server-url';
+
+registerApp({
+  serverUrl: getPreviewServerUrl(),
+  createSocket,
+  keyValueStorage: asyncKeyValueStorage,
+  locale: deviceLocale,
+  network: previewNetwork,
+  secureStorage: previewSecureStorage,
+});

@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { AppRuntime } from '@/services/app-runtime';
+import type { Services } from '@/services/device';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime was called outside RuntimeContext');
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
