@@ -1,6 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
+import { formatInTimeZone } from 'date-fns-tz';
+import { millisecondsInDay } from 'date-fns/constants';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { zhCN } from 'date-fns/locale/zh-CN';
@@ -20,19 +19,30 @@ export interface DateFormatter {
   formatDateTime(instant: string): string;
   /** Returns the zone's city and its offset at `instant`, such as "Los Angeles (GMT-8)". */
   formatZone(instant: string): string;
+  /** Returns the local date of `instant` as `yyyy-MM-dd`. */
+  getCalendarDate(instant: string): string;
   /** Returns the calendar days from today to `instant`: -1 is yesterday and 1 is tomorrow. */
   getDayOffset(instant: string): number;
 }
 
 export function createDateFormatter(language: Language, timezone: string): DateFormatter {
   const { locale, day, dayWithYear, separator } = FORMATS[language];
-  const parseInstant = (instant: string): TZDate => new TZDate(Date.parse(instant), timezone);
-  const formatTime = (instant: string): string => format(parseInstant(instant), 'p', { locale });
+  const formatInstant = (instant: string | number, pattern: string): string =>
+    formatInTimeZone(new Date(instant), timezone, pattern, { locale });
+  const formatTime = (instant: string): string => formatInstant(instant, 'p');
+  const getCurrentDate = (): string => formatInstant(Date.now(), 'yyyy-MM-dd');
+
+  // A zone conversion is a native call, and a thread asks for every row on each new message.
+  const calendarDates = new Map<string, string>();
+  function getCalendarDate(instant: string): string {
+    const calendarDate = calendarDates.get(instant) ?? formatInstant(instant, 'yyyy-MM-dd');
+    calendarDates.set(instant, calendarDate);
+    return calendarDate;
+  }
 
   function formatDay(instant: string): string {
-    const date = parseInstant(instant);
-    const isCurrentYear = date.getFullYear() === TZDate.tz(timezone).getFullYear();
-    return format(date, isCurrentYear ? day : dayWithYear, { locale });
+    const isCurrentYear = formatInstant(instant, 'y') === formatInstant(Date.now(), 'y');
+    return formatInstant(instant, isCurrentYear ? day : dayWithYear);
   }
 
   return {
@@ -41,8 +51,10 @@ export function createDateFormatter(language: Language, timezone: string): DateF
     formatDateTime: (instant) => formatDay(instant) + separator + formatTime(instant),
     formatZone(instant) {
       const city = timezone.replace(/^.*\//, '').replaceAll('_', ' ');
-      return `${city} (${format(parseInstant(instant), 'O')})`;
+      return `${city} (${formatInstant(instant, 'O')})`;
     },
-    getDayOffset: (instant) => differenceInCalendarDays(parseInstant(instant), TZDate.tz(timezone)),
+    getCalendarDate,
+    getDayOffset: (instant) =>
+      (Date.parse(getCalendarDate(instant)) - Date.parse(getCurrentDate())) / millisecondsInDay,
   };
 }

@@ -19,7 +19,7 @@ interface ThreadContent {
   streamIds: string[];
   outboxEntries: OutboxEntry<'message'>[];
   isTurnRunning: boolean;
-  getDayOffset(instant: string): number;
+  getCalendarDate(instant: string): string;
 }
 
 function hasContent(message: MessagePublic): boolean {
@@ -29,17 +29,17 @@ function hasContent(message: MessagePublic): boolean {
 
 /** Orders a thread's rows. A row keeps its key when it turns from queued or streamed to stored. */
 export function buildThreadItems(content: ThreadContent): ThreadItem[] {
-  const { streamIds, outboxEntries, isTurnRunning, getDayOffset } = content;
+  const { streamIds, outboxEntries, isTurnRunning, getCalendarDate } = content;
   const messages = content.messages.filter(hasContent);
   const items: ThreadItem[] = [];
-  let previousDayOffset: number | undefined;
+  let previousDate: string | undefined;
   let isAfterAgentRow = false;
 
   for (const message of messages) {
     const isFromUser = message.role === 'user';
     const key = (isFromUser && message.clientMessageId) || message.id;
-    const dayOffset = getDayOffset(message.createdAt);
-    const showsDay = dayOffset !== previousDayOffset;
+    const calendarDate = getCalendarDate(message.createdAt);
+    const showsDay = calendarDate !== previousDate;
     const showsAuthor = !isFromUser && (showsDay || !isAfterAgentRow);
     items.push({
       type: 'stored',
@@ -49,7 +49,7 @@ export function buildThreadItems(content: ThreadContent): ThreadItem[] {
       showsAuthor,
       isLatest: message === messages.at(-1),
     });
-    previousDayOffset = dayOffset;
+    previousDate = calendarDate;
     isAfterAgentRow = !isFromUser;
   }
 

@@ -14,7 +14,7 @@ import { useActiveTurnId } from './use-turn';
 /** Returns the rows of a thread. Streamed text is not part of them, so a delta changes nothing. */
 export function useThreadItems(agent: AgentPublic): ThreadItem[] {
   const { threads, outbox } = useAccount();
-  const { getDayOffset } = useDateFormatter();
+  const { getCalendarDate } = useDateFormatter();
   const agentId = agent.id;
   const messages = useStore(threads, (state) => (state.threads[agentId] ?? EMPTY_THREAD).messages);
   const streamIds = useStore(
@@ -33,8 +33,8 @@ export function useThreadItems(agent: AgentPublic): ThreadItem[] {
   const isTurnRunning = useActiveTurnId(agent) !== null && isOnline;
 
   return useMemo(
-    () => buildThreadItems({ messages, streamIds, outboxEntries, isTurnRunning, getDayOffset }),
-    [messages, streamIds, outboxEntries, isTurnRunning, getDayOffset],
+    () => buildThreadItems({ messages, streamIds, outboxEntries, isTurnRunning, getCalendarDate }),
+    [messages, streamIds, outboxEntries, isTurnRunning, getCalendarDate],
   );
 }
 
