@@ -46,7 +46,13 @@ export function PasswordScreen({
             returnKeyType="done"
             onSubmitEditing={form.submitForm}
           />
-          <FormError />
+          <FormError
+            texts={{
+              invalid_credentials: t(
+                requiresCurrentPassword ? 'password.wrong' : 'password.resetExpired',
+              ),
+            }}
+          />
           <SubmitButton label={t('password.save')} />
           {isAfterMagicSignIn && (
             <Button variant="text" label={t('password.skip')} onPress={navigateBack} />

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/use-account';
 import { useConnectionStatus } from '@/hooks/use-connection';
-import { loadMessagePage } from '@/services/api/threads';
+import { loadNewestPage, loadOlderPage } from '@/services/api/threads';
 import { getErrorCode } from '@/utils/app-error';
 
 export interface ThreadPages {
@@ -33,14 +33,13 @@ export function useThreadPages(agentId: string): ThreadPages {
     isPending,
     error,
   } = useMutation({
-    mutationFn: (cursor: string | undefined) => loadMessagePage(account, agentId, cursor),
+    mutationFn: (cursor: string | null) =>
+      cursor === null ? loadNewestPage(account, agentId) : loadOlderPage(account, agentId, cursor),
   });
 
   // `connectionStatus` is a dependency so that a failed load is repeated after reconnecting.
   useEffect(() => {
-    if (isCurrent) return;
-    void account.cache.restoreThread(agentId);
-    loadPage(undefined);
+    if (!isCurrent) loadPage(null);
   }, [account, agentId, isCurrent, connectionStatus, loadPage]);
 
   return {
@@ -50,7 +49,7 @@ export function useThreadPages(agentId: string): ThreadPages {
     errorCode: error && getErrorCode(error),
     loadNextPage() {
       if (isPending) return;
-      if (!isCurrent) loadPage(undefined);
+      if (!isCurrent) loadPage(null);
       else if (olderCursor !== null) loadPage(olderCursor);
     },
   };

@@ -9,9 +9,10 @@ import type { AgentPublic } from '@/types/api.generated';
 export function useActiveTurnId(agent: AgentPublic): string | null {
   return useStore(useAccount().threads, (state) => {
     const turnUpdate = state.threads[agent.id]?.turnUpdate;
-    return turnUpdate && turnUpdate.sequence > agent.lastSequence
-      ? turnUpdate.turnId
-      : agent.activeTurnId;
+    if (!turnUpdate || turnUpdate.sequence < agent.lastSequence) return agent.activeTurnId;
+    if (turnUpdate.sequence > agent.lastSequence) return turnUpdate.turnId;
+    // The agent does not report a turn that is still queued.
+    return agent.activeTurnId ?? turnUpdate.turnId;
   });
 }
 

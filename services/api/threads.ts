@@ -6,17 +6,31 @@ import type { MessageCancelRequest } from '@/types/api.generated';
 
 type MessagePage = ResponseBody<'/agents/{agent_id}/messages', 'get'>;
 
-/** Loads the page below `cursor` into the thread store, or the newest page with no cursor. */
-export async function loadMessagePage(
-  account: Account,
-  agentId: string,
-  cursor?: string,
-): Promise<void> {
+async function loadPage(account: Account, agentId: string, cursor?: string): Promise<MessagePage> {
   const { data } = await account.api.get<MessagePage>(`/agents/${agentId}/messages`, {
     params: { cursor, limit: MESSAGE_PAGE_SIZE },
   });
   account.threads.getState().addPage(agentId, data.items, data.nextCursor ?? null);
   dropClearedMessages(account, agentId);
+  return data;
+}
+
+export async function loadOlderPage(
+  account: Account,
+  agentId: string,
+  cursor: string,
+): Promise<void> {
+  await loadPage(account, agentId, cursor);
+}
+
+/** Shows the thread's cached page, then replaces it with the server's newest page. */
+export async function loadNewestPage(account: Account, agentId: string): Promise<void> {
+  await account.cache.restoreThread(agentId);
+  const { threads, dropMessages } = account.threads.getState();
+  const staleIds = new Set(threads[agentId]?.messages.map(({ id }) => id));
+  const page = await loadPage(account, agentId);
+  page.items.forEach(({ id }) => staleIds.delete(id));
+  dropMessages(agentId, ({ id }) => staleIds.has(id));
 }
 
 export async function retryTurn(account: Account, turnId: string): Promise<void> {

@@ -28,7 +28,7 @@ export class AccountCache {
     this.threadCache = createThreadCache(account.services.keyValueStorage, account.userId);
   }
 
-  /** Fills the record store from the cache, then writes later changes until `clear`. */
+  /** Fills the record store from the cache, then writes later changes until `stop`. */
   async start(): Promise<void> {
     await this.restoreRecords().catch(logUnexpectedError);
     this.subscriptions = [

@@ -3,7 +3,7 @@ import type { Account } from '@/services/account/account';
 import type { RecordDeletion, RecordVersion } from '@/stores/record-store';
 import type { ResponseBody } from '@/types/api';
 import type { SyncPage } from '@/types/api.generated';
-import { logUnexpectedError } from '@/utils/app-error';
+import { getErrorCode, logUnexpectedError } from '@/utils/app-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { applyServerChanges } from './apply-changes';
@@ -33,6 +33,8 @@ export class Synchronizer {
         this.backoff.resetDelay();
       } catch (error) {
         logUnexpectedError(error);
+        if (getErrorCode(error) === 'invalid_cursor')
+          this.account.records.setState({ cursor: null });
         this.account.connection.setState({ hasSyncFailed: true });
         if (!this.isStopped) this.backoff.schedule();
       }
