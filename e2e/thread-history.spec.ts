@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { io } from 'socket.io-client';
+
+import { getVisibleText, sendMessage } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const TURN_COUNT = 30;
+
+test.beforeEach(async ({ page, server, user }) => {
+  const agent = await user.createAgent();
+  const socket = io(server.url, { auth: { token: user.token }, transports: ['websocket'] });
+  for (let index = 1; index <= TURN_COUNT; index += 1) {
+    const turnEnd = new Promise((resolve) => socket.once('message:done', resolve));
+    const request = { agentId: agent.id, clientMessageId: randomUUID(), text: `Question ${index}` };
+    const { turnId } = await socket.emitWithAck('message:send', request);
+    // Stopping each reply fills the thread sooner than waiting for it to stream.
+    await socket.emitWithAck('message:cancel', { turnId });
+    await turnEnd;
+  }
+  socket.close();
+  await page.goto(`/agents/${agent.id}`);
+  await expect(getVisibleText(page, `Question ${TURN_COUNT}`)).toBeInViewport();
+
+  await page.getByTestId('thread-list').hover();
+});
+
+test('scrolling up loads the thread back to its first message', async ({ page }) => {
+  await expect(async () => {
+    await page.mouse.wheel(0, -1_000);
+    await expect(getVisibleText(page, /^Question 1$/)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+});
+
+test('sending from earlier in the thread returns to the end', async ({ page }) => {
+  await page.mouse.wheel(0, -1_000);
+  await expect(getVisibleText(page, `Question ${TURN_COUNT}`)).not.toBeInViewport();
+
+  await sendMessage(page, 'add a task to send the invoice');
+
+  await expect(getVisibleText(page, 'Created task')).toBeInViewport();
+});

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/find-chromium';
+import { WAIT_TIMEOUT_MS } from './tests/support/wait-until';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/export-preview.ts',
+  forbidOnly: Boolean(process.env.CI),
+  // Each test starts its own server, so `--workers` can be raised freely.
+  workers: 1,
+  timeout: 240_000,
+  expect: { timeout: WAIT_TIMEOUT_MS },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: WAIT_TIMEOUT_MS,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

@@ -1,0 +1,23 @@
+import type { Services } from '@/services/device';
+import type { FakeServer } from '@/tests/support/fake-server';
+
+import { FakeLocale } from './locale';
+import { FakeNetwork } from './network';
+import { FakeStorage } from './storage';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Returns one phone's services. Taking its network offline also makes `server` unreachable. */
+export function createFakeServices(server: FakeServer) {
+  const network = new FakeNetwork();
+  network.subscribe((isOnline) => server.setReachable(isOnline));
+  return {
+    serverUrl: 'https://server.test',
+    httpAdapter: server.httpAdapter,
+    createSocket: server.createSocket,
+    keyValueStorage: new FakeStorage(),
+    locale: new FakeLocale(),
+    network,
+    secureStorage: new FakeStorage(),
+  } satisfies Services;
+}
