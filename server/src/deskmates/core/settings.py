@@ -60,8 +60,9 @@ class Settings(BaseSettings):
 
 def load_settings(**overrides: Any) -> Settings:
     """Read the settings, or raise `SettingsError` with the name of each invalid one and no value."""
+    overrides["_env_file"] = ".env"
     try:
-        return Settings(**{"_env_file": ".env"} | overrides)
+        return Settings(**overrides)
     except ValidationError as error:
         lines = [
             f"{ENVIRONMENT_PREFIX}{str(detail['loc'][0]).upper()}: {detail['msg']}"
