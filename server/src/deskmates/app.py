@@ -43,11 +43,17 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     tools = {tool.name: tool for feature in features for tool in feature.tools}
     context_providers = [provider for feature in features for provider in feature.context_providers]
+    image_loaders = [loader for feature in features for loader in feature.image_loaders]
+    fallback_responders = [responder for feature in features for responder in feature.fallback_responders]
     job_handlers = [handler for feature in features for handler in feature.job_handlers]
     periodic_tasks = [task for feature in features for task in feature.periodic_tasks]
 
     realtime_server = RealtimeServer(resources)
-    turn_runner = TurnRunner(TurnDependencies(resources, model_access, tools, context_providers))
+    turn_runner = TurnRunner(
+        TurnDependencies(
+            resources, model_access, tools, context_providers, image_loaders, fallback_responders
+        )
+    )
     job_runner = JobRunner(resources, job_handlers)
     scheduler = Scheduler(
         periodic_tasks + turn_runner.periodic_tasks + job_runner.periodic_tasks, resources.signals

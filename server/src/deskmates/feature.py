@@ -12,6 +12,7 @@ from deskmates.core.hooks import Hook
 from deskmates.jobs.handlers import JobHandler
 from deskmates.tools.types import Tool
 from deskmates.turns.context import ContextProvider
+from deskmates.turns.extensions import FallbackResponder, ImageLoader
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -19,6 +20,8 @@ class Feature:
     routers: Sequence[APIRouter] = ()
     tools: Sequence[Tool] = ()
     context_providers: Sequence[ContextProvider] = ()
+    image_loaders: Sequence[ImageLoader] = ()
+    fallback_responders: Sequence[FallbackResponder] = ()
     job_handlers: Sequence[JobHandler] = ()
     periodic_tasks: Sequence[PeriodicTask] = ()
     hooks: Sequence[Hook[Any]] = ()

@@ -1,8 +1,9 @@
 """Provider-neutral requests and replies."""
 
+import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
-from typing import Any, Protocol
+from typing import Any, Literal, Protocol
 
 from deskmates.core.settings import ModelProvider
 
@@ -42,9 +43,22 @@ class ToolExchange:
     is_error: bool
 
 
+@dataclass(frozen=True)
+class ModelImage:
+    mime: Literal["image/jpeg", "image/png"]
+    data: bytes = field(repr=False)
+
+    def encode_base64(self) -> str:
+        return base64.b64encode(self.data).decode()
+
+    def encode_data_url(self) -> str:
+        return f"data:{self.mime};base64,{self.encode_base64()}"
+
+
 @dataclass
 class UserEntry:
     text: str
+    images: Sequence[ModelImage] = ()
 
 
 @dataclass

@@ -9,11 +9,12 @@ from deskmates.core.background import defer_cancellation
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
 from deskmates.core.resources import Resources
-from deskmates.llm.errors import ModelUnavailableError
+from deskmates.llm.errors import ModelError, ModelUnavailableError
 from deskmates.llm.types import ModelConfig, ModelReply, ModelRequest
 from deskmates.tools.types import Tool
 from deskmates.turns.context import ContextProvider, build_model_request
 from deskmates.turns.deltas import DeltaStream
+from deskmates.turns.extensions import FallbackResponder, ImageLoader
 from deskmates.turns.lifecycle import end_turn
 from deskmates.turns.model_access import ModelAccess
 from deskmates.turns.models import Turn
@@ -34,6 +35,8 @@ class TurnDependencies:
     model_access: ModelAccess
     tools: Mapping[str, Tool]
     context_providers: Sequence[ContextProvider]
+    image_loaders: Sequence[ImageLoader]
+    fallback_responders: Sequence[FallbackResponder]
 
 
 class TurnLoop:
@@ -47,6 +50,20 @@ class TurnLoop:
     async def run_steps(self) -> None:
         if self._turn.origin == "approval" and self._turn.source_id:
             await self._executor.execute_approved_call(self._turn.source_id)
+        try:
+            await self._run_model_steps()
+        except ModelError:
+            if not await self._attempt.run_transaction(self._end_with_fallback_reply):
+                raise
+
+    def _end_with_fallback_reply(self, session: DatabaseSession, turn: Turn) -> bool:
+        for create_reply in self._dependencies.fallback_responders:
+            if reply := create_reply(session, turn):
+                end_turn(session, turn, "done", reply.text, id=self._stream.message_id, cards=reply.cards)
+                return True
+        return False
+
+    async def _run_model_steps(self) -> None:
         for step_index in range(MAX_STEP_COUNT):
             reply = await self._request_reply()
             if not reply.tool_calls:

@@ -21,6 +21,13 @@ def _encode_tool_call(call: ToolCall) -> dict[str, Any]:
     return {**call.provider_data, "id": call.id, "type": "function", "function": function}
 
 
+def _encode_user_entry(entry: UserEntry) -> dict[str, Any]:
+    if not entry.images:
+        return {"role": "user", "content": entry.text}
+    images = [{"type": "image_url", "image_url": {"url": image.encode_data_url()}} for image in entry.images]
+    return {"role": "user", "content": [{"type": "text", "text": entry.text}, *images]}
+
+
 def _encode_assistant_entry(entry: AssistantEntry) -> list[dict[str, Any]]:
     message: dict[str, Any] = {"role": "assistant", "content": entry.text or None}
     if entry.tool_exchanges:
@@ -36,7 +43,7 @@ def encode_request(request: ModelRequest) -> dict[str, Any]:
     messages: list[dict[str, Any]] = [{"role": "system", "content": request.system_prompt}]
     for entry in request.entries:
         if isinstance(entry, UserEntry):
-            messages.append({"role": "user", "content": entry.text})
+            messages.append(_encode_user_entry(entry))
         else:
             messages.extend(_encode_assistant_entry(entry))
     body: dict[str, Any] = {"messages": messages}
