@@ -73,7 +73,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
         />
       )}
       {snackbar && (
-        <KeyboardStickyView style={styles.snackbarLayer}>
+        <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
           <Snackbar
             key={snackbar.id}
             visible
@@ -91,5 +91,4 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  snackbarLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });
