@@ -3,8 +3,10 @@
 from pathlib import Path
 from typing import Annotated, Any, Literal, Self
 
-from pydantic import BeforeValidator, Field, SecretStr, ValidationError, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from deskmates.core.host_names import normalize_host_pattern
 
 ENVIRONMENT_PREFIX = "DESKMATES_"
 
@@ -20,6 +22,8 @@ def _split_comma_separated(value: object) -> object:
 
 
 CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(_split_comma_separated)]
+HostPattern = Annotated[str, AfterValidator(normalize_host_pattern)]
+HostPatternList = Annotated[list[HostPattern], NoDecode, BeforeValidator(_split_comma_separated)]
 HttpUrl = Annotated[str, Field(pattern=r"^https?://[^\s/]+\S*$")]
 SmtpUrl = Annotated[str, Field(pattern=r"^smtps?://(\S+@)?[\w.-]+(:\d{1,5})?/?$")]
 ModelProvider = Literal["openai_compatible"]
@@ -43,6 +47,12 @@ class Settings(BaseSettings):
     llm_api_key: SecretStr | None = None
     llm_model: str | None = None
     llm_context_tokens: int = Field(default=32_000, ge=4_000)
+
+    browsing_allowlist: HostPatternList = []
+    private_host_allowlist: HostPatternList = []
+    chromium_path: str | None = None
+    browser_sandbox_enabled: bool = True
+    max_browser_count: int = Field(default=2, ge=1)
 
     @model_validator(mode="after")
     def validate_model_settings(self) -> Self:
