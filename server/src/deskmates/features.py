@@ -7,6 +7,7 @@ from deskmates.coins.router import router as coins_router
 from deskmates.core.health import router as health_router
 from deskmates.core.hooks import Hook
 from deskmates.core.resources import Resources
+from deskmates.documents.feature import create_documents_feature
 from deskmates.feature import Feature
 from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
@@ -49,4 +50,5 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_tasks_feature(),
         create_reminders_feature(),
         create_notes_feature(),
+        create_documents_feature(resources),
     ]

@@ -10,9 +10,11 @@ from fastapi import Depends, Request
 from deskmates.core.clock import Clock
 from deskmates.core.database import Database
 from deskmates.core.events import EventQueue
+from deskmates.core.processes import ProcessRunner
 from deskmates.core.rate_limits import RateLimiter
 from deskmates.core.settings import Settings
 from deskmates.core.signals import SignalBus
+from deskmates.core.storage import create_file_storage
 from deskmates.core.vault import Vault
 
 MAX_OUTBOUND_CONNECTION_COUNT = 1_000
@@ -27,6 +29,8 @@ class Resources:
         self.database = Database(settings, clock, self.events, self.signals)
         self.rate_limiter = RateLimiter(settings)
         self.vault = Vault(settings)
+        self.storage = create_file_storage(settings)
+        self.processes = ProcessRunner()
 
     @cached_property
     def http_session(self) -> aiohttp.ClientSession:

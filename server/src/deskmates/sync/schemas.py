@@ -3,6 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from deskmates.agents.schemas import AgentPublic
+from deskmates.attachments.schemas import AttachmentPublic
 from deskmates.core.schemas import ApiModel
 from deskmates.jobs.schemas import JobPublic
 from deskmates.messages.schemas import MessagePublic
@@ -30,4 +31,5 @@ class SyncPage(ApiModel):
     notes: list[NotePublic] = []
     jobs: list[JobPublic] = []
     approvals: list[ApprovalPublic] = []
+    attachments: list[AttachmentPublic] = []
     deletions: list[Deletion] = []

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from deskmates.agents.models import Agent
+from deskmates.attachments.models import Attachment
 from deskmates.core.database import DatabaseSession
 from deskmates.core.models import SyncedRecord
 from deskmates.core.pagination import InvalidCursorError
@@ -31,6 +32,7 @@ SYNCED_MODELS: dict[str, SyncedModel] = {
     "notes": Note,
     "jobs": Job,
     "approvals": Approval,
+    "attachments": Attachment,
     "deletions": Tombstone,
 }
 

@@ -69,6 +69,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_agents_user_id_revision"), "agents", ["user_id", "revision"], unique=False)
     op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("mime", sa.String(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("ocr_text", sa.String(), nullable=True),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("first_version_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_version_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.String(), nullable=False),
+        sa.Column("text_storage_key", sa.String(), nullable=True),
+        sa.Column("preview_storage_key", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attachments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_first_version_id"), "attachments", ["first_version_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attachments_user_id_created_at_id"),
+        "attachments",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attachments_user_id_revision"), "attachments", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
         "coin_ledger",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -299,6 +337,25 @@ def upgrade() -> None:
         op.f("ix_reminders_user_id_created_at_id"), "reminders", ["user_id", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_reminders_user_id_revision"), "reminders", ["user_id", "revision"], unique=False)
+    op.create_table(
+        "stored_files",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("reserved_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_stored_files_attachment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_stored_files")),
+    )
+    op.create_index(
+        op.f("ix_stored_files_attachment_id_reserved_until"),
+        "stored_files",
+        ["attachment_id", "reserved_until"],
+        unique=False,
+    )
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),

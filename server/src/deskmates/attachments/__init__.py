@@ -1,0 +1,1 @@
+"""Users' files: validation, storage and versions."""

@@ -1,0 +1,1 @@
+"""Reading, writing and PDF export of users' files."""
