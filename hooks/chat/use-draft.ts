@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/use-account';
 import { useAction, type Action } from '@/hooks/use-action';
-import { defineAccountScoped } from '@/services/account/account-scoped';
-import { createDraftStore, EMPTY_DRAFT, type Draft } from '@/stores/draft-store';
+import { getDrafts } from '@/services/account/drafts';
+import { EMPTY_DRAFT, type Draft } from '@/stores/draft-store';
 import { isMessageTooLong } from '@/utils/message-length';
-
-const getDraftStore = defineAccountScoped(createDraftStore);
 
 export interface DraftEditor {
   draft: Draft;
@@ -20,7 +19,8 @@ export interface DraftEditor {
 
 export function useDraft(agentId: string): DraftEditor {
   const account = useAccount();
-  const draftStore = getDraftStore(account);
+  const { store: draftStore, restoreDraft } = getDrafts(account);
+  useEffect(() => restoreDraft(agentId), [restoreDraft, agentId]);
   const draft = useStore(draftStore, (state) => state.drafts[agentId] ?? EMPTY_DRAFT);
   const updateDraft: DraftEditor['updateDraft'] = (getChanges) =>
     draftStore.getState().updateDraft(agentId, getChanges);
