@@ -4,6 +4,7 @@ import type { MessagePublic } from '@/types/api.generated';
 
 import { NoteCardView } from './NoteCardView';
 import { ReminderCardView } from './ReminderCardView';
+import { ScreenLinkCardView } from './ScreenLinkCardView';
 import { TaskCardView } from './TaskCardView';
 
 type MessageCard = MessagePublic['cards'][number];
@@ -18,5 +19,6 @@ export interface CardProps<Kind extends CardKind = CardKind> {
 export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind>> } = {
   note: NoteCardView,
   reminder: ReminderCardView,
+  screen_link: ScreenLinkCardView,
   task: TaskCardView,
 };

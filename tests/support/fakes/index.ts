@@ -15,9 +15,12 @@ export function createFakeServices(server: FakeServer) {
     serverUrl: 'https://server.test',
     httpAdapter: server.httpAdapter,
     createSocket: server.createSocket,
+    clipboard: { copyText: jest.fn(async (_text: string) => undefined) },
+    haptics: { playImpact: jest.fn() },
     keyValueStorage: new FakeStorage(),
     locale: new FakeLocale(),
     network,
     secureStorage: new FakeStorage(),
+    textSharing: { shareText: jest.fn(async (_text: string) => undefined) },
   } satisfies Services;
 }
