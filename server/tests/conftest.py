@@ -9,6 +9,7 @@ from deskmates.migrations.runner import apply_migrations
 from dev.clock import OffsetClock
 from dev.mail_sink import start_mail_sink
 from dev.model_server import start_model_server
+from tests.support.databases import create_test_database
 from tests.support.fake_model import FakeModel
 from tests.support.server import RunningServer
 from tests.support.waiting import TIMEOUT_SECONDS
@@ -18,10 +19,19 @@ START_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
 
 
 @pytest.fixture(scope="session")
-def migrated_data_directory(tmp_path_factory):
-    data_directory = tmp_path_factory.mktemp("migrated")
-    apply_migrations(Settings(secret_key=SECRET_KEY, data_directory=data_directory))
-    return data_directory
+def template_settings(tmp_path_factory):
+    """The settings of an empty, migrated database that each test copies."""
+    with create_test_database() as database_url:
+        data_directory = tmp_path_factory.mktemp("template")
+        settings = Settings(secret_key=SECRET_KEY, data_directory=data_directory, database_url=database_url)
+        apply_migrations(settings)
+        yield settings
+
+
+@pytest.fixture
+def database_url(template_settings):
+    with create_test_database(template_settings.database_url) as database_url:
+        yield database_url
 
 
 @pytest.fixture
@@ -39,11 +49,13 @@ async def model():
 
 
 @pytest.fixture
-def settings(tmp_path, migrated_data_directory, model):
+def settings(tmp_path, template_settings, database_url, model):
     """The server reads this same object, so a test may change it before or after start-up."""
     return Settings(
         secret_key=SECRET_KEY,
-        data_directory=shutil.copytree(migrated_data_directory, tmp_path / "data"),
+        data_directory=shutil.copytree(template_settings.data_directory, tmp_path / "data"),
+        database_url=database_url,
+        shutdown_grace_seconds=0,
         rate_limits_enabled=False,
         llm_provider="openai_compatible",
         llm_base_url=model.base_url,

@@ -9,8 +9,10 @@ from importlib.metadata import version
 import socketio
 from fastapi import FastAPI
 
+from deskmates.core.body_limit import BodyLimitMiddleware
 from deskmates.core.clock import Clock, SystemClock
 from deskmates.core.error_handlers import register_error_handlers
+from deskmates.core.request_log import RequestLogMiddleware
 from deskmates.core.resources import Resources
 from deskmates.core.schemas import ErrorResponse
 from deskmates.core.settings import Settings
@@ -64,6 +66,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(resources.close)
             stack.push_async_callback(model_access.client.close)
+            await stack.enter_async_context(resources.signals)
             for feature in features:
                 for create_lifespan in feature.lifespans:
                     await stack.enter_async_context(create_lifespan())
@@ -89,5 +92,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
             app.include_router(router)
         for hook in feature.hooks:
             resources.database.register_hook(hook)
+    app.add_middleware(BodyLimitMiddleware, exempt_paths={"/attachments"})
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(lambda http_app: socketio.ASGIApp(realtime_server.socket_server, http_app))
     return app

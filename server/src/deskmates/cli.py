@@ -1,18 +1,26 @@
 """The `deskmates` command."""
 
+import asyncio
 import json
 import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import structlog
 import typer
 from pydantic import SecretStr
+from sqlalchemy.exc import OperationalError
 
 from deskmates.app import Adapters, create_app
+from deskmates.core.errors import DeskmatesError
 from deskmates.core.logs import configure_logging
 from deskmates.core.settings import Settings, SettingsError, load_settings
 from deskmates.migrations.runner import apply_migrations
+from deskmates.operations.data_lock import lock_sqlite_database
+from deskmates.operations.key_rotation import reencrypt_secrets
+from deskmates.operations.worker import run_background_work
 from deskmates.serving import create_http_server
 
 logger = structlog.get_logger()
@@ -20,24 +28,51 @@ logger = structlog.get_logger()
 cli = typer.Typer(help="The Deskmates server.", add_completion=False, pretty_exceptions_enable=False)
 
 
-def _prepare_settings() -> Settings:
-    """Load the settings and migrate the database, or exit with the name of the invalid setting."""
+@contextmanager
+def _open_database() -> Iterator[Settings]:
+    """Load the settings, then lock and migrate the database, or exit with the name of the invalid setting."""
     configure_logging()
-    try:
+    with _exit_on_operator_error():
         settings = load_settings()
-        apply_migrations(settings)
-    except SettingsError as error:
-        typer.echo(f"Invalid settings:\n{error}", err=True)
+        with lock_sqlite_database(settings):
+            apply_migrations(settings)
+            yield settings
+
+
+@contextmanager
+def _exit_on_operator_error() -> Iterator[None]:
+    try:
+        yield
+    except (SettingsError, DeskmatesError) as error:
+        typer.echo(str(error), err=True)
         raise typer.Exit(2) from None
-    return settings
+    except OperationalError as error:
+        typer.echo(f"DESKMATES_DATABASE_URL or DESKMATES_DATA_DIRECTORY: {error.orig}", err=True)
+        raise typer.Exit(2) from None
 
 
 @cli.command("serve")
 def run_server(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Apply migrations, then run the server and its scheduler."""
-    app = create_app(_prepare_settings(), Adapters())
-    logger.info("server_starting", host=host, port=port)
-    create_http_server(app, host, port).run()
+    with _open_database() as settings:
+        logger.info("server_starting", host=host, port=port)
+        create_http_server(create_app(settings, Adapters()), host, port).run()
+
+
+@cli.command("worker")
+def run_worker() -> None:
+    """Apply migrations, then run background work without HTTP."""
+    with _open_database() as settings:
+        if not (settings.database_url and settings.redis_url):
+            raise SettingsError("A worker requires DESKMATES_DATABASE_URL and DESKMATES_REDIS_URL")
+        asyncio.run(run_background_work(create_app(settings, Adapters())))
+
+
+@cli.command("rotate-secrets")
+def rotate_secrets() -> None:
+    """Re-encrypt stored secrets from DESKMATES_PREVIOUS_SECRET_KEY to DESKMATES_SECRET_KEY."""
+    with _exit_on_operator_error():
+        typer.echo(f"Re-encrypted {reencrypt_secrets(load_settings())} secrets")
 
 
 @cli.command("openapi")

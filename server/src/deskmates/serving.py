@@ -17,7 +17,9 @@ def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         ws_per_message_deflate=False,
         # The access log would hold query strings, and with them magic tokens.
         access_log=False,
+        log_config=None,
         log_level="warning",
+        forwarded_allow_ips=[str(network) for network in app.state.resources.settings.trusted_proxies],
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
     return uvicorn.Server(config)

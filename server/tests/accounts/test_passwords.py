@@ -5,6 +5,7 @@ import socketio
 
 from tests.support.assertions import assert_error
 from tests.support.client import ApiClient
+from tests.support.databases import requires_sqlite
 from tests.support.server import PASSWORD
 from tests.support.waiting import wait_until
 
@@ -60,6 +61,7 @@ async def test_wrong_password_and_unknown_email_get_the_same_error(server, user)
     assert unknown_email.json() == wrong_password.json()
 
 
+@requires_sqlite
 async def test_token_and_password_are_not_stored(settings, user):
     stored_bytes = b"".join(path.read_bytes() for path in settings.data_directory.glob("deskmates.db*"))
 

@@ -12,7 +12,12 @@ from sqlalchemy import Engine
 from sqlmodel import Session
 
 from deskmates.core.clock import Clock
-from deskmates.core.engine import READER_THREAD_COUNT, create_database_engine
+from deskmates.core.engine import (
+    READER_THREAD_COUNT,
+    create_database_engine,
+    create_snapshot_engine,
+    get_writer_thread_count,
+)
 from deskmates.core.events import EventQueue, SocketEvent
 from deskmates.core.hooks import Hook
 from deskmates.core.settings import Settings
@@ -62,17 +67,17 @@ class DatabaseSession(Session):
 
 
 class Database:
-    """Runs synchronous service functions off the event loop, all writes on one thread."""
+    """Runs synchronous service functions off the event loop. On SQLite one thread makes all writes."""
 
     def __init__(self, settings: Settings, clock: Clock, events: EventQueue, signals: SignalBus) -> None:
         self.engine = create_database_engine(settings)
-        self._read_engine = self.engine.execution_options(is_read_only=True)
+        self._read_engine = create_snapshot_engine(self.engine)
         self._settings = settings
         self._clock = clock
         self._events = events
         self._signals = signals
         self._hooks: defaultdict[type, list[Hook[Any]]] = defaultdict(list)
-        self._writer = ThreadPoolExecutor(1, "database-writer")
+        self._writer = ThreadPoolExecutor(get_writer_thread_count(settings), "database-writer")
         self._readers = ThreadPoolExecutor(READER_THREAD_COUNT, "database-reader")
 
     def register_hook(self, hook: Hook[Any]) -> None:

@@ -14,10 +14,13 @@ from deskmates.core.errors import (
     format_validation_errors,
 )
 
+CODE_BY_STATUS = {400: "invalid_input", 413: "body_too_large"}
 
-async def _render_exception(_request: Request, exception: Exception) -> JSONResponse:
+
+def render_exception(exception: Exception) -> JSONResponse:
     if isinstance(exception, HTTPException):
-        body = {"code": HTTPStatus(exception.status_code).name.lower(), "message": exception.detail}
+        code = CODE_BY_STATUS.get(exception.status_code) or HTTPStatus(exception.status_code).name.lower()
+        body = {"code": code, "message": exception.detail}
         return JSONResponse(body, exception.status_code, exception.headers)
     if isinstance(exception, RequestValidationError):
         exception = InvalidInputError(format_validation_errors(exception.errors()))
@@ -25,6 +28,11 @@ async def _render_exception(_request: Request, exception: Exception) -> JSONResp
     return JSONResponse(error.to_response().model_dump(), error.status_code)
 
 
+async def _handle_exception(_request: Request, exception: Exception) -> JSONResponse:
+    return render_exception(exception)
+
+
 def register_error_handlers(app: FastAPI) -> None:
-    for exception_type in (DeskmatesError, HTTPException, RequestValidationError, Exception):
-        app.add_exception_handler(exception_type, _render_exception)
+    """Handle the expected exceptions. `RequestLogMiddleware` renders all others."""
+    for exception_type in (DeskmatesError, HTTPException, RequestValidationError):
+        app.add_exception_handler(exception_type, _handle_exception)

@@ -12,6 +12,7 @@ from deskmates.core.database import Database
 from deskmates.core.events import EventQueue
 from deskmates.core.processes import ProcessRunner
 from deskmates.core.rate_limits import RateLimiter
+from deskmates.core.redis_signals import RedisSignalBus
 from deskmates.core.settings import Settings
 from deskmates.core.signals import SignalBus
 from deskmates.core.storage import create_file_storage
@@ -25,7 +26,7 @@ class Resources:
         self.settings = settings
         self.clock = clock
         self.events = EventQueue()
-        self.signals = SignalBus()
+        self.signals = RedisSignalBus(settings.redis_url) if settings.redis_url else SignalBus()
         self.database = Database(settings, clock, self.events, self.signals)
         self.rate_limiter = RateLimiter(settings)
         self.vault = Vault(settings)

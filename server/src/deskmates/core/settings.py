@@ -3,12 +3,21 @@
 from pathlib import Path
 from typing import Annotated, Any, Literal, Self
 
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError, model_validator
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    IPvAnyNetwork,
+    SecretStr,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from deskmates.core.host_names import normalize_host_pattern
 
 ENVIRONMENT_PREFIX = "DESKMATES_"
+REDIS_TIMEOUT_SECONDS = 2
 
 
 class SettingsError(Exception):
@@ -38,6 +47,15 @@ class Settings(BaseSettings):
     data_directory: Path = Path("data")
     public_url: HttpUrl = "http://localhost:8000"
     rate_limits_enabled: bool = True
+    previous_secret_key: SecretStr | None = None
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(_split_comma_separated)] = []
+    shutdown_grace_seconds: float = Field(default=20, ge=0)
+
+    database_url: str | None = Field(default=None, pattern=r"^postgres(ql)?(\+psycopg)?://\S+$", repr=False)
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://\S+$", repr=False)
+    storage_url: str | None = Field(
+        default=None, pattern=r"^https?://[^:@/]+:[^@/]+@[^/]+/[\w.-]+(\?region=[\w-]+)?$", repr=False
+    )
 
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
     mail_sender: str = "Deskmates <no-reply@localhost>"

@@ -5,10 +5,16 @@ A signal only makes work prompt. Its cause is a stored row, which a periodic tas
 
 from collections import defaultdict
 from collections.abc import Callable
-from typing import NewType
+from dataclasses import dataclass
 
-Signal = NewType("Signal", str)
 SignalListener = Callable[[str], None]
+
+
+@dataclass(frozen=True)
+class Signal:
+    name: str
+    # A local signal reaches only the process that sends it.
+    is_local: bool = False
 
 
 class SignalBus:
@@ -16,6 +22,12 @@ class SignalBus:
 
     def __init__(self) -> None:
         self._listeners: defaultdict[Signal, list[SignalListener]] = defaultdict(list)
+
+    async def __aenter__(self) -> None:
+        """Connect to the other processes, if there are any."""
+
+    async def __aexit__(self, *_exception_info: object) -> None:
+        """Disconnect from the other processes."""
 
     def add_listener(self, signal: Signal, listener: SignalListener) -> None:
         self._listeners[signal].append(listener)

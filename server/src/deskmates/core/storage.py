@@ -67,4 +67,8 @@ class LocalFileStorage:
 
 
 def create_file_storage(settings: Settings) -> FileStorage:
+    if settings.storage_url:
+        from deskmates.core.s3_storage import S3FileStorage
+
+        return S3FileStorage(settings.storage_url)
     return LocalFileStorage(settings.data_directory / "attachments")

@@ -25,7 +25,8 @@ class Vault:
     """Ciphertext is stored in text columns whose names start with `encrypted_`."""
 
     def __init__(self, settings: Settings) -> None:
-        self._cipher = MultiFernet([_derive_cipher(settings.secret_key)])
+        secret_keys = (settings.secret_key, settings.previous_secret_key)
+        self._cipher = MultiFernet([_derive_cipher(secret_key) for secret_key in secret_keys if secret_key])
 
     def encrypt_secret(self, plaintext: str) -> str:
         return self._cipher.encrypt(plaintext.encode()).decode()

@@ -30,5 +30,8 @@ with engine.connect() as connection:
         transactional_ddl=True,
     )
     with context.begin_transaction():
+        if engine.name == "postgresql":
+            # Nodes that start together migrate one after the other.
+            connection.exec_driver_sql("SELECT pg_advisory_xact_lock(hashtext('deskmates_migrations'))")
         context.run_migrations()
 engine.dispose()
