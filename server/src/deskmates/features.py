@@ -16,8 +16,7 @@ from deskmates.notes.feature import create_notes_feature
 from deskmates.reminders.feature import create_reminders_feature
 from deskmates.sync.router import router as sync_router
 from deskmates.tasks.feature import create_tasks_feature
-from deskmates.turns.approvals import delete_agent_approvals
-from deskmates.turns.lifecycle import cancel_agent_turns
+from deskmates.turns.hooks import TURN_HOOKS
 from deskmates.turns.model_access import ModelAccess
 from deskmates.turns.router import router as turns_router
 from deskmates.users.router import router as users_router
@@ -38,8 +37,7 @@ def _create_base_feature() -> Feature:
         ],
         hooks=[
             Hook(AgentDeleting, cancel_agent_jobs),
-            Hook(AgentDeleting, cancel_agent_turns),
-            Hook(AgentDeleting, delete_agent_approvals),
+            *TURN_HOOKS,
         ],
     )
 

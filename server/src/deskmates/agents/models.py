@@ -34,6 +34,9 @@ class Agent(SyncedRecord, table=True):
     last_message_text: str | None = None
     last_message_at: datetime | None = None
     active_turn_id: UUID | None = None
+    # The latest messages that restrict the first turn to read them; null once one has.
+    confirmation_required_sequence: int | None = None
+    untrusted_content_sequence: int | None = None
 
     @property
     def is_read_only(self) -> bool:

@@ -15,7 +15,7 @@ from deskmates.core.leases import LEASE_RENEWAL_INTERVAL_SECONDS, LeaseLostError
 from deskmates.core.resources import Resources
 from deskmates.jobs.handlers import JobHandler
 from deskmates.jobs.models import Job, JobType
-from deskmates.jobs.service import JOB_CANCELLED, JOB_QUEUED, fail_job, save_job, schedule_job
+from deskmates.jobs.service import JOB_CANCELLED, JOB_QUEUED, fail_job, mark_job_running, schedule_job
 from deskmates.users.attempts import Attempt
 from deskmates.users.lease_holder import LeaseHolder
 from deskmates.users.records import find_record
@@ -47,11 +47,8 @@ def _claim_job(session: DatabaseSession, user_id: UUID, job_id: UUID) -> Job | N
     job = find_record(session, Job, user_id, job_id)
     if job is None or job.due_at is None or job.due_at > session.current_time:
         return None
-    job.state = "running"
-    job.due_at = None
-    job.started_at = session.current_time
     acquire_lease(session, job)
-    save_job(session, job)
+    mark_job_running(session, job)
     return job
 
 

@@ -64,6 +64,13 @@ def schedule_job(session: DatabaseSession, job: Job, due_at: datetime) -> None:
     session.send_signal(JOB_QUEUED)
 
 
+def mark_job_running(session: DatabaseSession, job: Job) -> None:
+    job.state = "running"
+    job.due_at = None
+    job.started_at = session.current_time
+    save_job(session, job)
+
+
 def _end_job(session: DatabaseSession, job: Job, state: JobState) -> None:
     job.state = state
     job.ended_at = session.current_time

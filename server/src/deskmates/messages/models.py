@@ -28,7 +28,6 @@ class Message(SyncedRecord, table=True):
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("agent_id", "sequence"),
-        UniqueConstraint("agent_id", "client_message_id"),
         Index(None, "agent_id", "turn_sequence", "sequence"),
         Index(None, "user_id", "revision"),
     )

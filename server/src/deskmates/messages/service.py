@@ -1,8 +1,9 @@
 from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, delete, func, select
 
 from deskmates.agents.models import Agent
 from deskmates.core.database import DatabaseSession
@@ -16,6 +17,13 @@ from deskmates.users.service import get_user
 PREVIEW_LENGTH = 160
 
 
+@dataclass(frozen=True)
+class ThreadClearing:
+    """Passed to hooks before all messages of the agent's thread are deleted."""
+
+    agent: Agent
+
+
 def serialize_cards(cards: Sequence[Card]) -> list[dict[str, Any]]:
     return [card.model_dump(mode="json") for card in cards]
 
@@ -23,6 +31,13 @@ def serialize_cards(cards: Sequence[Card]) -> list[dict[str, Any]]:
 def allocate_sequence(agent: Agent) -> int:
     agent.last_sequence += 1
     return agent.last_sequence
+
+
+def set_thread_preview(session: DatabaseSession, agent: Agent, text: str) -> None:
+    """Set the text that the agent grid shows as the thread's last message."""
+    agent.last_message_at = session.current_time
+    agent.last_message_text = text[:PREVIEW_LENGTH]
+    save_record(session, agent)
 
 
 def append_message(
@@ -51,10 +66,12 @@ def append_message(
         **(defaults | column_values),
     )
     save_record(session, message)
+    if message.has_untrusted_content and message.turn_id is None:
+        agent.untrusted_content_sequence = sequence
     if message.tool_call is None:
         agent.last_message_at = session.current_time
         agent.last_message_text = text[:PREVIEW_LENGTH] or agent.last_message_text
-        if role != "user":
+        if role == "agent" or (role != "user" and text):
             agent.unread_count += 1
     save_record(session, agent)
     return message
@@ -83,9 +100,23 @@ def mark_thread_read(session: DatabaseSession, user_id: UUID, agent_id: UUID, se
             Message.agent_id == agent_id,
             Message.sequence > read_sequence,
             Message.role != "user",
+            (col(Message.role) == "agent") | (col(Message.text) != ""),
             col(Message.tool_call).is_(None),
         )
         agent.unread_count = session.exec(unread_count_query).one()
         agent.last_read_sequence = read_sequence
         save_record(session, agent)
+    return agent
+
+
+def clear_thread(session: DatabaseSession, user_id: UUID, agent_id: UUID) -> Agent:
+    """Delete every message. `cleared_through_sequence` tells devices so, in place of tombstones."""
+    agent = get_record(session, Agent, user_id, agent_id)
+    session.run_hooks(ThreadClearing(agent))
+    session.exec(delete(Message).where(col(Message.agent_id) == agent_id))
+    agent.cleared_through_sequence = agent.last_read_sequence = agent.last_sequence
+    agent.unread_count = 0
+    agent.last_message_text = None
+    agent.untrusted_content_sequence = None
+    save_record(session, agent)
     return agent

@@ -45,6 +45,9 @@ class TurnContext:
     # The agents that handed this turn on, in order, without this agent.
     handoff_chain: Sequence[UUID]
     has_untrusted_content: bool
+    # Set only for a tool call: the message that stores it, and whether the user approved it.
+    message_id: UUID | None = None
+    is_approved: bool = False
 
 
 @dataclass(frozen=True)
@@ -117,6 +120,8 @@ class DatabaseTool(BaseTool[ArgumentsT]):
     """A tool whose effect is committed in the same transaction as its result."""
 
     run: Callable[[DatabaseSession, TurnContext, ArgumentsT], ToolResult]
+    # Delays the turn's next step, so that background work can replace the stored result first.
+    wait_after_commit: Callable[[TurnContext], Awaitable[None]] | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

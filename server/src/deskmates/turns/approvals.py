@@ -1,7 +1,8 @@
-"""Tool calls that wait for the user's decision."""
+"""Actions that wait for the user's decision."""
 
-from collections.abc import Mapping
-from datetime import timedelta
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
@@ -9,39 +10,41 @@ import orjson
 from sqlmodel import select
 
 from deskmates.agents.models import Agent
-from deskmates.agents.service import AgentDeleting, get_active_agent
+from deskmates.agents.service import AgentDeleting
 from deskmates.core.database import DatabaseSession
-from deskmates.core.errors import InvalidInputError, InvalidStateError
 from deskmates.core.localization import LocalizedText
+from deskmates.core.signals import Signal
+from deskmates.jobs.models import Job
+from deskmates.jobs.service import JobEnded
 from deskmates.llm.types import ToolCall
+from deskmates.messages.service import ThreadClearing, append_message, set_thread_preview
 from deskmates.notifications.service import create_notification
 from deskmates.tools.cards import Card
-from deskmates.tools.types import ApprovalField, ApprovalPreview, Tool, ToolArguments, ToolResult
-from deskmates.turns.models import Approval, ApprovalState, Turn
-from deskmates.turns.service import enqueue_turn
-from deskmates.turns.transcript import append_turn_message, store_call_result
+from deskmates.tools.types import ApprovalField, ApprovalPreview, ToolArguments, ToolResult
+from deskmates.turns.models import Approval, Turn
+from deskmates.turns.transcript import store_call_result
 from deskmates.users.records import delete_record, get_record, save_record
 from deskmates.users.service import get_user
 
 APPROVAL_LIFETIME = timedelta(days=7)
 
+# Sent when an approval leaves the state `pending`. The key is its id.
+APPROVAL_DECIDED = Signal("approval_decided")
+
 PENDING_RESULT = {
     "status": "approval_pending",
-    "detail": "Not run yet. The user has been asked to approve this call; do not repeat it.",
+    "detail": "Not run yet. It runs only if the user taps Approve on its card; do not repeat it.",
 }
-NOTIFICATION_BODY = LocalizedText(
+REQUEST_TEXT = LocalizedText(
     en="Needs your approval to continue",
     es="Necesita tu aprobación para continuar",
     zh="需要你批准后才能继续",
 )
-DECISION_TEXTS = {
-    "approved": LocalizedText(en="You approved this", es="Lo has aprobado", zh="你已批准"),
-    "rejected": LocalizedText(en="You rejected this", es="Lo has rechazado", zh="你已拒绝"),
-}
-
-
-class ApprovalClosedError(InvalidStateError):
-    code = "approval_closed"
+EXPIRY_TEXT = LocalizedText(
+    en="A request for your approval expired, so it wasn’t carried out.",
+    es="Una solicitud de aprobación caducó y no se llevó a cabo.",
+    zh="一项待你批准的请求已过期，未予执行。",
+)
 
 
 class ApprovalCard(Card):
@@ -49,21 +52,55 @@ class ApprovalCard(Card):
     approval_id: UUID
 
 
+@dataclass(frozen=True)
+class ApprovalClosed:
+    """Passed to hooks when an approval ends without running its action and no turn follows it."""
+
+    approval: Approval
+
+
+def _build_default_field(name: str, value: object) -> ApprovalField:
+    if isinstance(value, str) or (isinstance(value, list) and all(isinstance(item, str) for item in value)):
+        return ApprovalField(name=name, value=value, editable=True)
+    return ApprovalField(name=name, value=orjson.dumps(value).decode())
+
+
 def build_default_preview(arguments: ToolArguments) -> ApprovalPreview:
-    """Show every argument. Only text can be edited."""
+    """Show every argument that has a value. Only text and lists of text can be edited."""
     fields = [
-        ApprovalField(name=name, value=value, editable=True)
-        if isinstance(value, str)
-        else ApprovalField(name=name, value=orjson.dumps(value).decode())
-        for name, value in arguments.model_dump(mode="json", exclude_none=True).items()
+        _build_default_field(name, value)
+        for name, value in arguments.model_dump(mode="json").items()
+        if value is not None
     ]
     return ApprovalPreview(arguments, fields)
+
+
+def _announce_approval(session: DatabaseSession, approval: Approval) -> None:
+    agent = get_record(session, Agent, approval.user_id, approval.agent_id)
+    text = REQUEST_TEXT.format(get_user(session, approval.user_id).language)
+    set_thread_preview(session, agent, text)
+    create_notification(session, approval.user_id, "approval", title=agent.name, body=text, agent_id=agent.id)
+
+
+def _find_identical_approval(session: DatabaseSession, approval: Approval) -> Approval | None:
+    statement = select(Approval).where(
+        Approval.agent_id == approval.agent_id,
+        Approval.state == "pending",
+        Approval.expires_at > session.current_time,
+        Approval.tool_name == approval.tool_name,
+        Approval.arguments == approval.arguments,
+    )
+    return session.exec(statement).first()
 
 
 def request_approval(
     session: DatabaseSession, turn: Turn, message_id: UUID, call: ToolCall, preview: ApprovalPreview
 ) -> None:
-    """Store the exact call, end its message as `approval_pending` and notify the user."""
+    """Store the exact call, end its message as `approval_pending` and notify the user.
+
+    A repeated call shows the pending approval again, so that two cards cannot run one action twice. A
+    handed-off turn always gets its own, because its handoff waits for that decision.
+    """
     approval = Approval(
         user_id=turn.user_id,
         agent_id=turn.agent_id,
@@ -75,81 +112,50 @@ def request_approval(
         expires_at=session.current_time + APPROVAL_LIFETIME,
         created_at=session.current_time,
     )
+    if not turn.handoff_chain:
+        approval = _find_identical_approval(session, approval) or approval
     save_record(session, approval)
     result = ToolResult(PENDING_RESULT, cards=[ApprovalCard(approval_id=approval.id)])
     store_call_result(session, turn, message_id, result, status="approval_pending")
-    agent = get_record(session, Agent, turn.user_id, turn.agent_id)
-    body = NOTIFICATION_BODY.format(get_user(session, turn.user_id).language)
-    create_notification(session, turn.user_id, "approval", title=agent.name, body=body, agent_id=agent.id)
+    _announce_approval(session, approval)
 
 
-def _apply_edits(approval: Approval, tool: Tool, edits: Mapping[str, str | list[str]]) -> None:
-    editable_names = {field["name"] for field in approval.fields if field["editable"]}
-    if invalid_names := edits.keys() - editable_names:
-        raise InvalidInputError(f"edits: the fields {sorted(invalid_names)} are not editable")
-    arguments = tool.parse_arguments(orjson.dumps(orjson.loads(approval.arguments) | edits).decode())
-    approval.arguments = arguments.model_dump_json(exclude_unset=True)
-    approval.fields = [
-        field | {"value": edits.get(field["name"], field["value"])} for field in approval.fields
-    ]
-
-
-def _record_decision(session: DatabaseSession, approval: Approval, state: ApprovalState) -> None:
-    if approval.state != "pending" or approval.expires_at <= session.current_time:
-        raise ApprovalClosedError(
-            f"approval_id={approval.id} has state={approval.state} and expires_at={approval.expires_at}"
-        )
-    approval.state = state
-    approval.decided_at = session.current_time
-    save_record(session, approval)
-
-
-def _enqueue_decision_turn(session: DatabaseSession, agent: Agent, approval: Approval) -> None:
-    requesting_turn = get_record(session, Turn, approval.user_id, approval.turn_id)
-    turn = enqueue_turn(
-        session,
-        agent,
-        "approval",
-        source_id=approval.id,
-        timezone=requesting_turn.timezone,
-        handoff_chain=requesting_turn.handoff_chain,
-        requires_confirmation=requesting_turn.requires_confirmation,
-        has_untrusted_content=requesting_turn.has_untrusted_content,
-    )
-    text = DECISION_TEXTS[approval.state].format(get_user(session, approval.user_id).language)
-    model_text = f"The user {approval.state} the pending {approval.tool_name} call."
-    append_turn_message(session, turn, "tool", text, model_text=model_text)
-
-
-def approve_call(
-    session: DatabaseSession,
-    user_id: UUID,
-    approval_id: UUID,
-    edits: Mapping[str, str | list[str]],
-    tools: Mapping[str, Tool],
+def request_job_approval(
+    session: DatabaseSession, job: Job, tool_name: str, fields: Sequence[ApprovalField], expires_at: datetime
 ) -> Approval:
-    """Queue the turn that runs the call. Repeating the request changes nothing."""
-    approval = get_record(session, Approval, user_id, approval_id)
-    shown_values = {field["name"]: field["value"] for field in approval.fields}
-    if approval.state == "approved" and shown_values == shown_values | dict(edits):
-        return approval
-    agent = get_active_agent(session, user_id, approval.agent_id)
-    _record_decision(session, approval, "approved")
-    if edits:
-        _apply_edits(approval, tools[approval.tool_name], edits)
-    _enqueue_decision_turn(session, agent, approval)
+    """Ask for a decision that `job` waits for and acts on itself. No turn follows the decision."""
+    assert job.agent_id is not None
+    approval = Approval(
+        user_id=job.user_id,
+        agent_id=job.agent_id,
+        job_id=job.id,
+        tool_name=tool_name,
+        arguments="{}",
+        fields=[field.model_dump() | {"editable": False} for field in fields],
+        expires_at=expires_at,
+        created_at=session.current_time,
+    )
+    save_record(session, approval)
+    append_message(
+        session,
+        get_record(session, Agent, job.user_id, job.agent_id),
+        "tool",
+        cards=[ApprovalCard(approval_id=approval.id)],
+        model_text=f"A {job.type} job asked the user to approve {tool_name}.",
+    )
+    _announce_approval(session, approval)
     return approval
 
 
-def reject_call(session: DatabaseSession, user_id: UUID, approval_id: UUID) -> Approval:
-    approval = get_record(session, Approval, user_id, approval_id)
-    if approval.state == "rejected":
-        return approval
-    _record_decision(session, approval, "rejected")
-    agent = get_record(session, Agent, user_id, approval.agent_id)
-    if not agent.is_read_only:
-        _enqueue_decision_turn(session, agent, approval)
-    return approval
+def close_approval(
+    session: DatabaseSession, approval: Approval, state: Literal["expired", "cancelled"]
+) -> None:
+    """End a pending approval without a decision. Any other approval is unchanged."""
+    if approval.state == "pending":
+        approval.state = state
+        save_record(session, approval)
+        session.send_signal(APPROVAL_DECIDED, approval.id)
+        session.run_hooks(ApprovalClosed(approval))
 
 
 def expire_approvals(session: DatabaseSession) -> None:
@@ -158,11 +164,25 @@ def expire_approvals(session: DatabaseSession) -> None:
     )
     for user_id, approval_id in sorted(session.exec(statement)):
         approval = get_record(session, Approval, user_id, approval_id)
-        if approval.state == "pending":
-            approval.state = "expired"
-            save_record(session, approval)
+        if approval.state == "pending" and approval.turn_id:
+            append_message(
+                session,
+                get_record(session, Agent, user_id, approval.agent_id),
+                "tool",
+                EXPIRY_TEXT.format(get_user(session, user_id).language),
+                model_text=f"The pending {approval.tool_name} call expired and was not run.",
+            )
+        close_approval(session, approval, "expired")
 
 
-def delete_agent_approvals(session: DatabaseSession, change: AgentDeleting) -> None:
-    for approval in session.exec(select(Approval).where(Approval.agent_id == change.agent.id)).all():
+def expire_job_approvals(session: DatabaseSession, change: JobEnded) -> None:
+    for approval in session.exec(select(Approval).where(Approval.job_id == change.job.id)).all():
+        close_approval(session, approval, "expired")
+
+
+def delete_agent_approvals(session: DatabaseSession, change: AgentDeleting | ThreadClearing) -> None:
+    approvals = session.exec(select(Approval).where(Approval.agent_id == change.agent.id)).all()
+    for approval in approvals:
+        close_approval(session, approval, "cancelled")
+    for approval in approvals:
         delete_record(session, approval)

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from deskmates.core.events import EventQueue
 from deskmates.turns.models import Turn
-from deskmates.turns.schemas import MessageDeltaEvent
+from deskmates.turns.schemas import MessageDeltaEvent, MessageSnapshotEvent
 
 COALESCING_INTERVAL_SECONDS = 0.1
 
@@ -44,3 +44,10 @@ class DeltaStream:
             self._events.publish_event(self._user_id, event)
             self._sent_fragment_count = len(self._fragments)
             self._sequence += 1
+
+    def publish_snapshot(self) -> None:
+        if text := "".join(self._fragments[: self._sent_fragment_count]):
+            event = MessageSnapshotEvent(
+                agent_id=self._agent_id, message_id=self.message_id, next_sequence=self._sequence, text=text
+            )
+            self._events.publish_event(self._user_id, event)

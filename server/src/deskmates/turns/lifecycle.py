@@ -12,20 +12,33 @@ from deskmates.agents.service import AgentDeleting
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
 from deskmates.core.leases import acquire_lease
+from deskmates.core.localization import LocalizedText
 from deskmates.core.signals import Signal
 from deskmates.messages.models import Message
 from deskmates.messages.schemas import MessagePublic
+from deskmates.messages.service import ThreadClearing, set_thread_preview
 from deskmates.tools.errors import OutcomeUnknownError, ToolError, ToolInterruptedError
 from deskmates.turns.models import Turn
+from deskmates.turns.restrictions import apply_thread_restrictions
 from deskmates.turns.schemas import MessageDoneEvent, MessageFailedEvent
-from deskmates.turns.transcript import append_turn_message, list_turn_messages, store_call_failure
+from deskmates.turns.transcript import (
+    append_turn_message,
+    find_decided_approval,
+    list_turn_messages,
+    store_call_failure,
+)
 from deskmates.users.records import find_record, get_record, save_record
+from deskmates.users.service import get_user
 
 # The key is the agent's id.
 TURN_QUEUED = Signal("turn_queued")
 TURN_CANCELLED = Signal("turn_cancelled")
 
 MAX_AUTOMATIC_ATTEMPT_COUNT = 3
+
+FAILURE_PREVIEW = LocalizedText(
+    en="Couldn’t finish the reply", es="No se pudo terminar la respuesta", zh="未能完成回复"
+)
 
 
 class TurnInterruptedError(DeskmatesError):
@@ -34,7 +47,7 @@ class TurnInterruptedError(DeskmatesError):
 
 @dataclass(frozen=True)
 class TurnEnded:
-    """Passed to hooks with the final message. A failed turn that is retried ends again."""
+    """Passed to hooks with the final message, which they may complete. A retried turn ends again."""
 
     turn: Turn
     message: Message
@@ -65,6 +78,7 @@ def claim_next_turn(session: DatabaseSession, agent_id: UUID) -> Turn | None:
     if turn := _find_next_turn(session, agent_id):
         turn.state = "running"
         acquire_lease(session, turn)
+        apply_thread_restrictions(agent, turn)
         agent.active_turn_id = turn.id
         save_record(session, agent)
     return turn
@@ -92,6 +106,13 @@ def _interrupt_running_calls(session: DatabaseSession, turn: Turn) -> None:
             store_call_failure(session, turn, message.id, error, "interrupted")
 
 
+def _cancel_unstarted_approved_call(session: DatabaseSession, turn: Turn) -> None:
+    approval = find_decided_approval(session, turn)
+    if approval and approval.state == "approved" and approval.result_message_id is None:
+        approval.outcome = "cancelled"
+        save_record(session, approval)
+
+
 def end_turn(
     session: DatabaseSession,
     turn: Turn,
@@ -104,6 +125,7 @@ def end_turn(
     agent = get_record(session, Agent, turn.user_id, turn.agent_id)
     if outcome != "done":
         _interrupt_running_calls(session, turn)
+        _cancel_unstarted_approved_call(session, turn)
     if isinstance(outcome, DeskmatesError):
         turn.state = "failed"
         column_values |= {"status": "failed", "error": outcome.to_response().model_dump()}
@@ -112,9 +134,11 @@ def end_turn(
     message = append_turn_message(
         session, turn, "agent", text, stopped=outcome == "cancelled", **column_values
     )
-    session.publish_event(turn.user_id, _build_outcome_event(turn, MessagePublic.model_validate(message)))
+    if turn.state == "failed":
+        set_thread_preview(session, agent, FAILURE_PREVIEW.format(get_user(session, turn.user_id).language))
     _release_thread(session, turn, agent)
     session.run_hooks(TurnEnded(turn, message))
+    session.publish_event(turn.user_id, _build_outcome_event(turn, MessagePublic.model_validate(message)))
 
 
 def _build_outcome_event(turn: Turn, message: MessagePublic) -> MessageDoneEvent | MessageFailedEvent:
@@ -137,10 +161,11 @@ def recover_turn(session: DatabaseSession, turn: Turn) -> None:
         _release_thread(session, turn, get_record(session, Agent, turn.user_id, turn.agent_id))
 
 
-def cancel_agent_turns(session: DatabaseSession, change: AgentDeleting) -> None:
+def cancel_agent_turns(session: DatabaseSession, change: AgentDeleting | ThreadClearing) -> None:
     statement = select(Turn).where(
         Turn.agent_id == change.agent.id, col(Turn.state).in_(("queued", "running"))
     )
-    for turn in session.exec(statement).all():
+    # A hook of one turn may end others, so each is read after the previous one has ended.
+    while turn := session.exec(statement.limit(1)).first():
         end_turn(session, turn, "cancelled")
         session.send_signal(TURN_CANCELLED, turn.id)

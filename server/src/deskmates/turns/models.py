@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import JSON, Index, String, text
+from sqlalchemy import JSON, Index, String, UniqueConstraint, text
 from sqlmodel import Field
 
 from deskmates.core.leases import LeasedRecord
@@ -10,7 +10,8 @@ from deskmates.core.models import SyncedRecord, create_sync_indexes
 from deskmates.tools.types import TurnOrigin
 
 TurnState = Literal["queued", "running", "done", "failed", "cancelled"]
-ApprovalState = Literal["pending", "approved", "rejected", "expired"]
+ApprovalState = Literal["pending", "approved", "rejected", "expired", "cancelled"]
+ApprovalOutcome = Literal["succeeded", "failed", "unknown", "cancelled"]
 
 _IS_RUNNING = text("state = 'running'")
 
@@ -20,6 +21,7 @@ class Turn(LeasedRecord, table=True):
     __table_args__ = (
         Index(None, "user_id"),
         Index(None, "agent_id", "state", "sequence"),
+        UniqueConstraint("agent_id", "client_message_id"),
         Index(
             "ix_turns_running",
             "agent_id",
@@ -35,6 +37,10 @@ class Turn(LeasedRecord, table=True):
     origin: TurnOrigin = Field(sa_type=String)
     # The routine, handoff, approval or job that started the turn.
     source_id: UUID | None = None
+    # For a turn that follows a decision, the first turn of the request that it continues.
+    root_turn_id: UUID | None = Field(default=None, index=True)
+    # Outlives the user's message, so that a repeated send runs nothing after the thread was cleared.
+    client_message_id: str | None = None
     timezone: str
     handoff_chain: list[str] = Field(default_factory=list, sa_type=JSON)
     # Demands confirmation even if the agent's own switch is off.
@@ -48,8 +54,9 @@ class Approval(SyncedRecord, table=True):
     __table_args__ = (*create_sync_indexes(), Index(None, "state", "expires_at"))
 
     agent_id: UUID = Field(foreign_key="agents.id", ondelete="CASCADE", index=True)
-    # The turn that requested the approval.
-    turn_id: UUID
+    # Either a turn or a job requested the approval.
+    turn_id: UUID | None = Field(default=None, index=True)
+    job_id: UUID | None = Field(default=None, index=True)
     tool_name: str
     arguments: str
     provider_data: dict[str, Any] = Field(default_factory=dict, sa_type=JSON)
@@ -59,3 +66,5 @@ class Approval(SyncedRecord, table=True):
     decided_at: datetime | None = None
     # The message of the approved call. It is set before the call starts, so the call runs at most once.
     result_message_id: UUID | None = None
+    outcome: ApprovalOutcome | None = Field(default=None, sa_type=String)
+    error_code: str | None = None

@@ -1,10 +1,17 @@
 """The one decision on whether a tool call may run."""
 
+from collections.abc import Mapping
 from typing import Literal
 
 from deskmates.core.database import DatabaseSession
 from deskmates.tools.errors import UnknownToolError
 from deskmates.tools.types import Tool, ToolArguments, TurnContext
+
+
+def get_tool(tools: Mapping[str, Tool], name: str) -> Tool:
+    if name not in tools:
+        raise UnknownToolError(f"No tool has name={name!r}")
+    return tools[name]
 
 
 def decide_tool_call(

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Request
 from deskmates.core.pagination import Page, PageQuery, RecordPage, list_records
 from deskmates.core.resources import DatabaseDependency
 from deskmates.tools.types import Tool
-from deskmates.turns import approvals, service
+from deskmates.turns import decisions, service
 from deskmates.turns.models import Approval
 from deskmates.turns.schemas import ApprovalEdits, ApprovalPublic
 from deskmates.users.sessions import CurrentUserId
@@ -41,9 +41,9 @@ async def approve_call(
     request: ApprovalEdits | None = None,
 ) -> Approval:
     edits = request.edits if request else {}
-    return await database.run_transaction(approvals.approve_call, user_id, approval_id, edits, tools)
+    return await database.run_transaction(decisions.approve_call, user_id, approval_id, edits, tools)
 
 
 @router.post("/approvals/{approval_id}/reject", response_model=ApprovalPublic)
 async def reject_call(database: DatabaseDependency, user_id: CurrentUserId, approval_id: UUID) -> Approval:
-    return await database.run_transaction(approvals.reject_call, user_id, approval_id)
+    return await database.run_transaction(decisions.reject_call, user_id, approval_id)

@@ -17,6 +17,7 @@ from deskmates.turns.lifecycle import (
 )
 from deskmates.turns.loop import TurnDependencies, TurnLoop
 from deskmates.turns.models import Turn
+from deskmates.turns.tool_calls import TurnStoppedError
 from deskmates.users.lease_holder import LeaseHolder
 
 POLL_INTERVAL_SECONDS = 2
@@ -69,6 +70,8 @@ class TurnRunner:
                 if self._tasks.is_closed:
                     raise
                 await loop.abort_turn("cancelled")
+            except TurnStoppedError:
+                await defer_cancellation(loop.abort_turn("cancelled"))
             except LeaseLostError:
                 raise
             except Exception as exception:

@@ -9,7 +9,7 @@ from deskmates.core.schemas import ApiModel, ErrorResponse, InputModel, Instant,
 from deskmates.core.timezones import TimezoneName
 from deskmates.messages.schemas import MessagePublic
 from deskmates.tools.types import ApprovalField
-from deskmates.turns.models import ApprovalState
+from deskmates.turns.models import ApprovalOutcome, ApprovalState
 
 MAX_MESSAGE_LENGTH = 32_000
 
@@ -55,6 +55,17 @@ class MessageDeltaEvent(SocketEvent):
     text: str
 
 
+class MessageSnapshotEvent(SocketEvent):
+    """The text of a reply's deltas so far, sent when a device connects during the reply."""
+
+    event_name = "message:snapshot"
+
+    agent_id: UUID
+    message_id: UUID
+    next_sequence: int = Field(description="The `sequence` of the first delta that `text` does not include.")
+    text: str
+
+
 class MessageDoneEvent(SocketEvent):
     event_name = "message:done"
 
@@ -84,9 +95,14 @@ class ToolCallEvent(SocketEvent):
 
 class ApprovalPublic(SyncedPublic):
     agent_id: UUID
+    job_id: UUID | None = Field(description="The job that acts on the decision and reports its own outcome.")
     tool_name: str
     fields: list[ApprovalField]
     state: ApprovalState
+    outcome: ApprovalOutcome | None = Field(
+        description="How the call ended. `unknown`: it may have been sent. `cancelled`: it never ran."
+    )
+    error_code: str | None
     expires_at: datetime
     decided_at: datetime | None
 
@@ -95,3 +111,9 @@ class ApprovalEdits(InputModel):
     edits: dict[str, str | list[str]] = Field(
         default_factory=dict, description="New values of editable fields, by field name."
     )
+
+    @model_validator(mode="after")
+    def reject_unstorable_edits(self) -> Self:
+        for value in (list(self.edits), *self.edits.values()):
+            self.reject_unstorable_text(value)
+        return self

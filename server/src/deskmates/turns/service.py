@@ -25,6 +25,10 @@ class MessageTooLongError(InvalidInputError):
     code = "message_too_long"
 
 
+class MessageClearedError(InvalidStateError):
+    code = "message_cleared"
+
+
 @dataclass(frozen=True)
 class UserMessageStored:
     """Passed to hooks, which may complete the message or raise to refuse it."""
@@ -62,6 +66,12 @@ def enqueue_turn(
     return turn
 
 
+def _list_uncleared_messages(session: DatabaseSession, turn: Turn) -> Sequence[Message]:
+    if messages := list_turn_messages(session, turn):
+        return messages
+    raise MessageClearedError(f"The messages of turn_id={turn.id} were deleted when the thread was cleared")
+
+
 def send_user_message(session: DatabaseSession, user_id: UUID, request: MessageSendRequest) -> Message:
     """Store the message and queue its turn, once for each `client_message_id`."""
     if len(request.text) > MAX_MESSAGE_LENGTH:
@@ -69,13 +79,14 @@ def send_user_message(session: DatabaseSession, user_id: UUID, request: MessageS
             f"text has {len(request.text)} characters; the limit is {MAX_MESSAGE_LENGTH}"
         )
     agent = get_record(session, Agent, user_id, request.agent_id)
-    statement = select(Message).filter_by(agent_id=agent.id, client_message_id=request.client_message_id)
-    if existing_message := session.exec(statement).first():
-        return existing_message
+    statement = select(Turn).filter_by(agent_id=agent.id, client_message_id=request.client_message_id)
+    if existing_turn := session.exec(statement).first():
+        return _list_uncleared_messages(session, existing_turn)[0]
     if get_active_agent(session, user_id, agent.id).kind == "image":
         raise InvalidInputError(f"agent_id={agent.id} has kind=image and takes no chat messages")
 
     turn = enqueue_turn(session, agent, "user", timezone=request.timezone)
+    turn.client_message_id = request.client_message_id
     message = append_turn_message(
         session,
         turn,
@@ -100,17 +111,29 @@ def cancel_turn(session: DatabaseSession, user_id: UUID, turn_id: UUID) -> None:
         session.send_signal(TURN_CANCELLED, turn.id)
 
 
+def _has_later_turn(session: DatabaseSession, turn: Turn) -> bool:
+    statement = select(Turn.id).where(Turn.agent_id == turn.agent_id, Turn.sequence > turn.sequence)
+    return session.exec(statement.limit(1)).first() is not None
+
+
 def retry_turn(session: DatabaseSession, user_id: UUID, turn_id: UUID) -> None:
-    """Queue a failed turn again. Its tool results stay in the history, so the model continues from them."""
+    """Queue a failed turn again, as the thread's last. The model continues from its stored tool results."""
     turn = get_record(session, Turn, user_id, turn_id)
     if turn.state != "failed":
         raise InvalidStateError(
             f"turn_id={turn_id} has state={turn.state}; only a failed turn can be retried"
         )
-    get_active_agent(session, user_id, turn.agent_id)
-    for message in list_turn_messages(session, turn):
+    agent = get_active_agent(session, user_id, turn.agent_id)
+    messages = _list_uncleared_messages(session, turn)
+    # The failed attempt or a later turn may already have done what was asked.
+    has_side_effects = any(message.tool_effect in ("write", "external") for message in messages)
+    turn.requires_confirmation |= has_side_effects or _has_later_turn(session, turn)
+    turn.sequence = allocate_sequence(agent)
+    for message in messages:
         if message.role == "agent" and message.status == "failed":
             delete_record(session, message)
+        else:
+            message.turn_sequence = turn.sequence
     turn.state = "queued"
     turn.is_cancel_requested = False
     session.send_signal(TURN_QUEUED, turn.agent_id)

@@ -1,6 +1,7 @@
 """Execution of tool calls: validation, policy, the call itself and its stored result."""
 
 from collections.abc import Mapping
+from dataclasses import dataclass, field, replace
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -10,12 +11,13 @@ from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError, convert_exception
 from deskmates.core.leases import LeaseLostError
 from deskmates.llm.types import ToolCall
-from deskmates.tools.errors import OutcomeUnknownError, UnknownToolError
-from deskmates.tools.types import AsyncTool, DatabaseTool, Tool, ToolArguments, TurnContext
+from deskmates.messages.models import Message
+from deskmates.tools.errors import OutcomeUnknownError
+from deskmates.tools.types import ApprovalPreview, AsyncTool, DatabaseTool, Tool, ToolArguments, TurnContext
 from deskmates.turns.approvals import build_default_preview, request_approval
 from deskmates.turns.context import build_turn_context
 from deskmates.turns.models import Approval, Turn
-from deskmates.turns.policy import decide_tool_call
+from deskmates.turns.policy import decide_tool_call, get_tool
 from deskmates.turns.transcript import (
     publish_tool_call,
     store_call_failure,
@@ -26,27 +28,78 @@ from deskmates.users.attempts import Attempt
 from deskmates.users.records import get_record
 
 
+class TurnStoppedError(Exception):
+    """A call was about to start after the user stopped the turn."""
+
+
+@dataclass(frozen=True)
+class _CallRequest:
+    call: ToolCall
+    # Further fields of the call's message.
+    column_values: Mapping[str, Any]
+    approval_id: UUID | None = None
+    message_id: UUID = field(default_factory=uuid4)
+
+
+def _load_approved_call(session: DatabaseSession, turn: Turn, approval_id: UUID) -> ToolCall | None:
+    approval = get_record(session, Approval, turn.user_id, approval_id)
+    if approval.state != "approved" or approval.result_message_id is not None:
+        return None
+    return ToolCall(f"call_{uuid4().hex}", approval.tool_name, approval.arguments, approval.provider_data)
+
+
 def _check_policy(
-    session: DatabaseSession, turn: Turn, tool: Tool, arguments: ToolArguments
+    session: DatabaseSession, turn: Turn, request: _CallRequest, tool: Tool, arguments: ToolArguments
 ) -> tuple[TurnContext, bool]:
-    """Return the call's context and whether it needs an approval."""
-    context = build_turn_context(session, turn, get_active_agent(session, turn.user_id, turn.agent_id))
-    return context, decide_tool_call(session, tool, context, arguments) == "request_approval"
+    """Return the call's context and whether it still needs an approval."""
+    context = replace(
+        build_turn_context(session, turn, get_active_agent(session, turn.user_id, turn.agent_id)),
+        message_id=request.message_id,
+        is_approved=request.approval_id is not None,
+    )
+    decision = decide_tool_call(session, tool, context, arguments)
+    return context, decision == "request_approval" and not context.is_approved
+
+
+def _start_call(session: DatabaseSession, turn: Turn, request: _CallRequest) -> Message:
+    if turn.is_cancel_requested:
+        raise TurnStoppedError(f"turn_id={turn.id} has is_cancel_requested=True")
+    if request.approval_id:
+        approval = get_record(session, Approval, turn.user_id, request.approval_id)
+        approval.result_message_id = request.message_id
+    return store_call_start(session, turn, request.call, id=request.message_id, **request.column_values)
+
+
+def _fail_call(session: DatabaseSession, turn: Turn, request: _CallRequest, error: DeskmatesError) -> None:
+    store_call_failure(session, turn, _start_call(session, turn, request).id, error)
+
+
+def _defer_call(
+    session: DatabaseSession, turn: Turn, request: _CallRequest, preview: ApprovalPreview
+) -> None:
+    request_approval(session, turn, _start_call(session, turn, request).id, request.call, preview)
+
+
+def _start_async_call(session: DatabaseSession, turn: Turn, request: _CallRequest) -> None:
+    publish_tool_call(session, turn, _start_call(session, turn, request))
 
 
 def _run_database_tool(
     session: DatabaseSession,
     turn: Turn,
-    message_id: UUID,
+    request: _CallRequest,
     tool: DatabaseTool[Any],
     context: TurnContext,
     arguments: ToolArguments,
 ) -> None:
+    message = _start_call(session, turn, request)
     result = tool.run(session, context, arguments)
-    store_call_result(session, turn, message_id, result, is_untrusted=tool.returns_untrusted_content)
+    store_call_result(session, turn, message.id, result, is_untrusted=tool.returns_untrusted_content)
 
 
 class ToolCallExecutor:
+    """Stores a call only once it runs, fails or needs an approval, so `running` always means started."""
+
     def __init__(self, attempt: Attempt[Turn], tools: Mapping[str, Tool]) -> None:
         self.has_requested_approval = False
         self._attempt = attempt
@@ -54,73 +107,63 @@ class ToolCallExecutor:
 
     async def execute_call(self, call: ToolCall, **column_values: Any) -> None:
         """Run a call that the model made. A failure becomes the call's result."""
-        message_id = await self._attempt.run_transaction(self._start_call, call, **column_values)
-        await self._process_call(message_id, call, is_approved=False)
+        await self._process_call(call, None, column_values)
 
     async def execute_approved_call(self, approval_id: UUID) -> None:
         """Run the call of an approval, unless it was rejected or has already started."""
-        if started_call := await self._attempt.run_transaction(self._start_approved_call, approval_id):
-            await self._process_call(*started_call, is_approved=True)
+        if call := await self._attempt.run_query(_load_approved_call, approval_id):
+            await self._process_call(call, approval_id, {})
 
-    def _start_call(
-        self, session: DatabaseSession, turn: Turn, /, call: ToolCall, **column_values: Any
-    ) -> UUID:
+    async def _process_call(
+        self, call: ToolCall, approval_id: UUID | None, column_values: dict[str, Any]
+    ) -> None:
         tool = self._tools.get(call.name)
-        message = store_call_start(session, turn, call, tool_effect=tool and tool.effect, **column_values)
-        if isinstance(tool, AsyncTool):
-            publish_tool_call(session, turn, message)
-        return message.id
-
-    def _start_approved_call(
-        self, session: DatabaseSession, turn: Turn, approval_id: UUID
-    ) -> tuple[UUID, ToolCall] | None:
-        approval = get_record(session, Approval, turn.user_id, approval_id)
-        if approval.state != "approved" or approval.result_message_id is not None:
-            return None
-        call = ToolCall(f"call_{uuid4().hex}", approval.tool_name, approval.arguments, approval.provider_data)
-        approval.result_message_id = self._start_call(session, turn, call)
-        return approval.result_message_id, call
-
-    async def _process_call(self, message_id: UUID, call: ToolCall, *, is_approved: bool) -> None:
+        request = _CallRequest(call, column_values | {"tool_effect": tool and tool.effect}, approval_id)
         try:
-            tool = self._tools.get(call.name)
-            if tool is None:
-                raise UnknownToolError(f"No tool has name={call.name!r}")
+            tool = get_tool(self._tools, call.name)
             arguments = tool.parse_arguments(call.arguments)
-            context, needs_approval = await self._attempt.run_query(_check_policy, tool, arguments)
-            if needs_approval and not is_approved:
-                if tool.build_preview:
-                    preview = await tool.build_preview(context, arguments)
-                else:
-                    preview = build_default_preview(arguments)
-                await self._attempt.run_transaction(request_approval, message_id, call, preview)
-                self.has_requested_approval = True
+            context, needs_approval = await self._attempt.run_query(_check_policy, request, tool, arguments)
+            if needs_approval:
+                await self._request_approval(request, tool, context, arguments)
                 return
-        except LeaseLostError:
+            if isinstance(tool, DatabaseTool):
+                await self._attempt.run_transaction(_run_database_tool, request, tool, context, arguments)
+        except (LeaseLostError, TurnStoppedError):
             raise
         except Exception as exception:
-            await self._attempt.run_transaction(store_call_failure, message_id, convert_exception(exception))
+            await self._attempt.run_transaction(_fail_call, request, convert_exception(exception))
             return
 
-        execution = self._run_tool(message_id, tool, context, arguments)
-        # Stop waits for an external call, so that its outcome is known.
-        await (defer_cancellation(execution) if tool.effect == "external" else execution)
+        if isinstance(tool, AsyncTool):
+            execution = self._run_async_tool(request, tool, context, arguments)
+            # Stop waits for an external call, so that its outcome is known.
+            await (defer_cancellation(execution) if tool.effect == "external" else execution)
+        elif tool.wait_after_commit:
+            await tool.wait_after_commit(context)
 
-    async def _run_tool(
-        self, message_id: UUID, tool: Tool, context: TurnContext, arguments: ToolArguments
+    async def _request_approval(
+        self, request: _CallRequest, tool: Tool, context: TurnContext, arguments: ToolArguments
     ) -> None:
+        if tool.build_preview:
+            preview = await tool.build_preview(context, arguments)
+        else:
+            preview = build_default_preview(arguments)
+        await self._attempt.run_transaction(_defer_call, request, preview)
+        self.has_requested_approval = True
+
+    async def _run_async_tool(
+        self, request: _CallRequest, tool: AsyncTool[Any], context: TurnContext, arguments: ToolArguments
+    ) -> None:
+        await self._attempt.run_transaction(_start_async_call, request)
         try:
-            if isinstance(tool, DatabaseTool):
-                await self._attempt.run_transaction(_run_database_tool, message_id, tool, context, arguments)
-            else:
-                result = await tool.run(context, arguments)
-                await self._attempt.run_transaction(
-                    store_call_result, message_id, result, is_untrusted=tool.returns_untrusted_content
-                )
+            result = await tool.run(context, arguments)
+            await self._attempt.run_transaction(
+                store_call_result, request.message_id, result, is_untrusted=tool.returns_untrusted_content
+            )
         except LeaseLostError:
             raise
         except Exception as exception:
             error = convert_exception(exception)
             if tool.effect == "external" and not isinstance(exception, DeskmatesError):
                 error = OutcomeUnknownError(f"The call may have been sent; do not repeat it. {error}")
-            await self._attempt.run_transaction(store_call_failure, message_id, error)
+            await self._attempt.run_transaction(store_call_failure, request.message_id, error)

@@ -16,9 +16,10 @@ from deskmates.messages.schemas import MessagePublic
 from deskmates.messages.service import append_message, serialize_cards
 from deskmates.tools.errors import OutcomeUnknownError, ToolError
 from deskmates.tools.types import ToolResult
-from deskmates.turns.models import Turn
+from deskmates.turns.models import Approval, Turn
+from deskmates.turns.restrictions import require_confirmation_in_next_turn
 from deskmates.turns.schemas import ToolCallEvent
-from deskmates.users.records import get_record, save_record
+from deskmates.users.records import find_record, get_record, save_record
 
 
 def append_turn_message(
@@ -64,12 +65,32 @@ def store_call_start(session: DatabaseSession, turn: Turn, call: ToolCall, **col
     )
 
 
+def find_decided_approval(session: DatabaseSession, turn: Turn) -> Approval | None:
+    """Load the approval whose decision started `turn`."""
+    if turn.origin != "approval" or turn.source_id is None:
+        return None
+    return find_record(session, Approval, turn.user_id, turn.source_id)
+
+
+def _store_approval_outcome(session: DatabaseSession, turn: Turn, message: Message) -> None:
+    approval = find_decided_approval(session, turn)
+    if approval is None or approval.result_message_id != message.id:
+        return
+    if message.error is None:
+        approval.outcome = "succeeded"
+    else:
+        approval.error_code = message.error["code"]
+        approval.outcome = "unknown" if approval.error_code == OutcomeUnknownError.code else "failed"
+    save_record(session, approval)
+
+
 def _end_call(
     session: DatabaseSession, turn: Turn, message: Message, status: ToolCallStatus, result: str
 ) -> None:
     assert message.tool_call is not None
     message.tool_call = {**message.tool_call, "status": status, "result": result}
     save_record(session, message)
+    _store_approval_outcome(session, turn, message)
     publish_tool_call(session, turn, message)
 
 
@@ -107,4 +128,5 @@ def store_call_failure(
         message.cards = serialize_cards(error.cards)
     if isinstance(error, OutcomeUnknownError):
         turn.requires_confirmation = True
+        require_confirmation_in_next_turn(get_record(session, Agent, turn.user_id, turn.agent_id))
     _end_call(session, turn, message, status, orjson.dumps({"error": message.error}).decode())

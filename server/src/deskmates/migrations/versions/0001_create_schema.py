@@ -59,6 +59,8 @@ def upgrade() -> None:
         sa.Column("last_message_text", sa.String(), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("active_turn_id", sa.Uuid(), nullable=True),
+        sa.Column("confirmation_required_sequence", sa.Integer(), nullable=True),
+        sa.Column("untrusted_content_sequence", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_agents_user_id"), ondelete="CASCADE"
         ),
@@ -184,7 +186,8 @@ def upgrade() -> None:
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("agent_id", sa.Uuid(), nullable=False),
-        sa.Column("turn_id", sa.Uuid(), nullable=False),
+        sa.Column("turn_id", sa.Uuid(), nullable=True),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
         sa.Column("tool_name", sa.String(), nullable=False),
         sa.Column("arguments", sa.String(), nullable=False),
         sa.Column("provider_data", sa.JSON(), nullable=False),
@@ -193,6 +196,8 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("result_message_id", sa.Uuid(), nullable=True),
+        sa.Column("outcome", sa.String(), nullable=True),
+        sa.Column("error_code", sa.String(), nullable=True),
         sa.ForeignKeyConstraint(
             ["agent_id"], ["agents.id"], name=op.f("fk_approvals_agent_id"), ondelete="CASCADE"
         ),
@@ -202,7 +207,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_approvals")),
     )
     op.create_index(op.f("ix_approvals_agent_id"), "approvals", ["agent_id"], unique=False)
+    op.create_index(op.f("ix_approvals_job_id"), "approvals", ["job_id"], unique=False)
     op.create_index(op.f("ix_approvals_state_expires_at"), "approvals", ["state", "expires_at"], unique=False)
+    op.create_index(op.f("ix_approvals_turn_id"), "approvals", ["turn_id"], unique=False)
     op.create_index(
         op.f("ix_approvals_user_id_created_at_id"), "approvals", ["user_id", "created_at", "id"], unique=False
     )
@@ -276,9 +283,6 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-        sa.UniqueConstraint(
-            "agent_id", "client_message_id", name=op.f("uq_messages_agent_id_client_message_id")
-        ),
         sa.UniqueConstraint("agent_id", "sequence", name=op.f("uq_messages_agent_id_sequence")),
     )
     op.create_index(
@@ -392,6 +396,8 @@ def upgrade() -> None:
         sa.Column("state", sa.String(), nullable=False),
         sa.Column("origin", sa.String(), nullable=False),
         sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("root_turn_id", sa.Uuid(), nullable=True),
+        sa.Column("client_message_id", sa.String(), nullable=True),
         sa.Column("timezone", sa.String(), nullable=False),
         sa.Column("handoff_chain", sa.JSON(), nullable=False),
         sa.Column("requires_confirmation", sa.Boolean(), nullable=False),
@@ -402,11 +408,15 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_turns_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_turns")),
+        sa.UniqueConstraint(
+            "agent_id", "client_message_id", name=op.f("uq_turns_agent_id_client_message_id")
+        ),
     )
     op.create_index(
         op.f("ix_turns_agent_id_state_sequence"), "turns", ["agent_id", "state", "sequence"], unique=False
     )
     op.create_index(op.f("ix_turns_lease_expires_at"), "turns", ["lease_expires_at"], unique=False)
+    op.create_index(op.f("ix_turns_root_turn_id"), "turns", ["root_turn_id"], unique=False)
     op.create_index(
         "ix_turns_running",
         "turns",
