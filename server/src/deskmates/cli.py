@@ -18,6 +18,7 @@ from deskmates.core.errors import DeskmatesError
 from deskmates.core.logs import configure_logging
 from deskmates.core.settings import Settings, SettingsError, load_settings
 from deskmates.migrations.runner import apply_migrations
+from deskmates.operations.backup import create_backup, restore_backup
 from deskmates.operations.data_lock import lock_sqlite_database
 from deskmates.operations.key_rotation import reencrypt_secrets
 from deskmates.operations.worker import run_background_work
@@ -66,6 +67,22 @@ def run_worker() -> None:
         if not (settings.database_url and settings.redis_url):
             raise SettingsError("A worker requires DESKMATES_DATABASE_URL and DESKMATES_REDIS_URL")
         asyncio.run(run_background_work(create_app(settings, Adapters())))
+
+
+@cli.command("backup")
+def back_up_data(output_directory: Path) -> None:
+    """Copy the SQLite database and the files. The server may be running."""
+    with _exit_on_operator_error():
+        create_backup(load_settings(), output_directory)
+    typer.echo(f"Backed up to {output_directory}")
+
+
+@cli.command("restore")
+def restore_data(backup_directory: Path) -> None:
+    """Restore a backup into a data directory that has no database."""
+    with _exit_on_operator_error():
+        restore_backup(load_settings(), backup_directory)
+    typer.echo(f"Restored from {backup_directory}")
 
 
 @cli.command("rotate-secrets")

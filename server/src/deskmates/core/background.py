@@ -26,17 +26,22 @@ class TaskSet:
 
     def __init__(self) -> None:
         self._tasks: set[asyncio.Task[Any]] = set()
+        self._is_draining = False
         self.is_closed = False
 
     def start_task(self, coroutine: Coroutine[Any, Any, object]) -> None:
-        if self.is_closed:
+        if self._is_draining:
             coroutine.close()
             return
         task = asyncio.create_task(coroutine)
         self._tasks.add(task)
         task.add_done_callback(self._remove_task)
 
-    async def close(self) -> None:
+    async def close(self, grace_seconds: float = 0) -> None:
+        """Start no more tasks, and cancel those that still run after `grace_seconds`."""
+        self._is_draining = True
+        if self._tasks and grace_seconds:
+            await asyncio.wait(self._tasks, timeout=grace_seconds)
         self.is_closed = True
         for task in self._tasks:
             task.cancel()

@@ -9,6 +9,7 @@ from typing import BinaryIO, Protocol
 from deskmates.core.settings import Settings
 
 CHUNK_SIZE_BYTES = 256 * 1024
+STORAGE_DIRECTORY_NAME = "attachments"
 
 
 class FileStorage(Protocol):
@@ -71,4 +72,4 @@ def create_file_storage(settings: Settings) -> FileStorage:
         from deskmates.core.s3_storage import S3FileStorage
 
         return S3FileStorage(settings.storage_url)
-    return LocalFileStorage(settings.data_directory / "attachments")
+    return LocalFileStorage(settings.data_directory / STORAGE_DIRECTORY_NAME)

@@ -56,10 +56,15 @@ def _parse_cursor(cursor_text: str | None, user: User) -> SyncCursor:
     if not cursor_text:
         return SyncCursor(revision=0, snapshot_revision=user.revision)
     match = re.fullmatch(r"(\d+)\.(\d+)", cursor_text)
-    # A cursor is ahead of the user's revision after the server was restored from a backup.
-    if match is None or max(int(match[1]), int(match[2])) > user.revision:
+    if match is None:
         raise InvalidCursorError(cursor_text)
-    return SyncCursor(revision=int(match[1]), snapshot_revision=int(match[2]))
+    cursor = SyncCursor(revision=int(match[1]), snapshot_revision=int(match[2]))
+    if (
+        cursor.revision > user.revision
+        or not user.restored_revision <= cursor.snapshot_revision <= user.revision
+    ):
+        raise InvalidCursorError(cursor_text)
+    return cursor
 
 
 def _list_next_revisions(

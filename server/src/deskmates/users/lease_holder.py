@@ -6,8 +6,10 @@ from contextlib import contextmanager, suppress
 from typing import Any, Generic
 from uuid import UUID
 
+from deskmates.core.background import TaskSet
 from deskmates.core.database import Database, DatabaseSession
 from deskmates.core.leases import LeasedT, LeaseLostError, list_abandoned_records, renew_leases
+from deskmates.users.attempts import Attempt
 from deskmates.users.records import get_leased_record
 
 
@@ -24,6 +26,7 @@ class LeaseHolder(Generic[LeasedT]):
         self._model = model
         self._recover_record = recover_record
         self._record_id_by_task: dict[asyncio.Task[Any], UUID] = {}
+        self._interrupted_records: list[LeasedT] = []
 
     @contextmanager
     def hold_lease(self, record: LeasedT) -> Iterator[None]:
@@ -34,6 +37,9 @@ class LeaseHolder(Generic[LeasedT]):
         try:
             with suppress(LeaseLostError):
                 yield
+        except BaseException:
+            self._interrupted_records.append(record)
+            raise
         finally:
             del self._record_id_by_task[task]
 
@@ -51,11 +57,23 @@ class LeaseHolder(Generic[LeasedT]):
             for task, record_id in record_id_by_task.items():
                 if record_id not in renewed_ids:
                     task.cancel()
+        await self._recover_interrupted_records()
         await self._recover_abandoned_records(include_unexpired=False)
+
+    async def stop_work(self, tasks: TaskSet, grace_seconds: float) -> None:
+        """Give `tasks` time to finish, then release the rows of the rest without waiting for expiry."""
+        await tasks.close(grace_seconds)
+        await self._recover_interrupted_records()
 
     async def recover_after_restart(self) -> None:
         """One process owns a SQLite file, so there every lease found at start-up is abandoned."""
         await self._recover_abandoned_records(include_unexpired=self._database.engine.name == "sqlite")
+
+    async def _recover_interrupted_records(self) -> None:
+        while self._interrupted_records:
+            attempt = Attempt(self._interrupted_records.pop(), self._database)
+            with suppress(LeaseLostError):
+                await attempt.run_transaction(self._recover_record)
 
     async def _recover_abandoned_records(self, *, include_unexpired: bool) -> None:
         records = await self._database.run_query(

@@ -26,6 +26,8 @@ class User(Record, table=True):
     tier: Tier = Field(default="free", sa_type=String)
     coin_balance: int = 0
     revision: int = 0
+    # The revision at the latest restore from a backup. Sync cursors issued before it are invalid.
+    restored_revision: int = 0
 
     @property
     def agent_limit(self) -> int:
