@@ -6,6 +6,8 @@ from contextlib import AbstractAsyncContextManager
 from fastapi import APIRouter
 
 from deskmates.core.settings import Settings
+from dev.billing.stand_in import start_billing_stand_in
+from dev.images.server import start_image_stand_in
 from dev.mail_sink import start_mail_stand_in
 from dev.scripted_model.stand_in import start_model_stand_in
 
@@ -15,4 +17,6 @@ StandInFactory = Callable[[Settings], AbstractAsyncContextManager[Sequence[APIRo
 STAND_IN_FACTORIES: list[StandInFactory] = [
     start_mail_stand_in,
     start_model_stand_in,
+    start_image_stand_in,
+    start_billing_stand_in,
 ]

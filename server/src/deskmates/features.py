@@ -1,14 +1,17 @@
 """The features that the server is composed of."""
 
 from deskmates.accounts.router import router as accounts_router
+from deskmates.admin.feature import create_admin_feature
 from deskmates.agents.router import router as agents_router
 from deskmates.agents.service import AgentDeleting
+from deskmates.billing.feature import create_billing_feature
 from deskmates.coins.router import router as coins_router
 from deskmates.core.health import router as health_router
 from deskmates.core.hooks import Hook
 from deskmates.core.resources import Resources
 from deskmates.documents.feature import create_documents_feature
 from deskmates.feature import Feature
+from deskmates.images.feature import create_images_feature
 from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
 from deskmates.messages.router import router as messages_router
@@ -49,4 +52,7 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_reminders_feature(),
         create_notes_feature(),
         create_documents_feature(resources),
+        create_images_feature(resources),
+        create_billing_feature(resources),
+        create_admin_feature(),
     ]

@@ -15,6 +15,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from deskmates.core.host_names import normalize_host_pattern
+from deskmates.core.public_keys import P256PublicKey, validate_key_set
 
 ENVIRONMENT_PREFIX = "DESKMATES_"
 REDIS_TIMEOUT_SECONDS = 2
@@ -47,6 +48,7 @@ class Settings(BaseSettings):
     data_directory: Path = Path("data")
     public_url: HttpUrl = "http://localhost:8000"
     rate_limits_enabled: bool = True
+    admin_token: SecretStr | None = None
     previous_secret_key: SecretStr | None = None
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(_split_comma_separated)] = []
     shutdown_grace_seconds: float = Field(default=20, ge=0)
@@ -65,6 +67,15 @@ class Settings(BaseSettings):
     llm_api_key: SecretStr | None = None
     llm_model: str | None = None
     llm_context_tokens: int = Field(default=32_000, ge=4_000)
+
+    image_base_url: HttpUrl = "https://api.openai.com/v1"
+    image_api_key: SecretStr | None = None
+    image_model: str = "gpt-image-2.6-flare"
+    image_quality: str = "medium"
+
+    receipt_public_key: P256PublicKey | None = None
+    reward_public_keys: Annotated[CommaSeparatedList, AfterValidator(validate_key_set)] = []
+    reward_ad_units: CommaSeparatedList = []
 
     browsing_allowlist: HostPatternList = []
     private_host_allowlist: HostPatternList = []

@@ -19,6 +19,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_magic_codes_email"), "magic_codes", ["email"], unique=False)
     op.create_table(
+        "price_rules",
+        sa.Column("region", sa.String(), nullable=False),
+        sa.Column("coins_per_image", sa.Integer(), nullable=False),
+        sa.CheckConstraint("coins_per_image > 0", name=op.f("ck_price_rules_price_positive")),
+        sa.PrimaryKeyConstraint("region", name=op.f("pk_price_rules")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -130,6 +137,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("granted_tier", sa.String(), nullable=False),
+        sa.Column("subscribed_tier", sa.String(), nullable=False),
+        sa.Column("subscribed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+    )
+    op.create_index(op.f("ix_entitlements_expires_at"), "entitlements", ["expires_at"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -151,6 +171,34 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.String(), nullable=False),
+        sa.Column("product_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_purchases_transaction_id")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
+        "rewards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("state", sa.String(), nullable=False),
+        sa.Column("transaction_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_rewards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rewards")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_rewards_transaction_id")),
+    )
+    op.create_index(op.f("ix_rewards_user_id_state"), "rewards", ["user_id", "state"], unique=False)
     op.create_table(
         "tombstones",
         sa.Column("user_id", sa.Uuid(), nullable=False),

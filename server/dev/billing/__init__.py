@@ -1,0 +1,1 @@
+"""Stand-ins for a receipt issuer and an ad network."""

@@ -1,0 +1,1 @@
+"""The operator's API, and the status that users can read."""

@@ -1,0 +1,71 @@
+"""The read-only operator status: which parts of the server are set up."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from typing import Literal
+
+from fastapi import APIRouter, Depends, Request
+from pydantic import Field
+
+from deskmates.billing.reward_callbacks import are_rewards_available
+from deskmates.core.resources import ResourcesDependency
+from deskmates.core.schemas import ApiModel
+from deskmates.core.settings import Settings
+from deskmates.users.sessions import get_current_user_id
+
+StatusGroup = Literal["models", "tools", "store", "delivery"]
+
+
+class StatusCheckPublic(ApiModel):
+    name: str
+    group: StatusGroup
+    state: Literal["configured", "missing"]
+    details: list[str] = Field(description="Values shown as they are, such as a model name. Never a secret.")
+
+
+class ServerStatus(ApiModel):
+    version: str
+    checks: list[StatusCheckPublic]
+
+
+@dataclass(frozen=True)
+class StatusCheck:
+    name: str
+    group: StatusGroup
+    is_configured: Callable[[Settings], bool]
+    # Every signed-in user can read these values.
+    list_details: Callable[[Settings], Sequence[str | None]] = lambda _settings: ()
+
+    def evaluate_settings(self, settings: Settings) -> StatusCheckPublic:
+        if not self.is_configured(settings):
+            return StatusCheckPublic(name=self.name, group=self.group, state="missing", details=[])
+        details = [detail for detail in self.list_details(settings) if detail]
+        return StatusCheckPublic(name=self.name, group=self.group, state="configured", details=details)
+
+
+STATUS_CHECKS = [
+    StatusCheck(
+        "text_model",
+        "models",
+        lambda settings: bool(settings.llm_api_key or settings.llm_base_url),
+        lambda settings: [settings.llm_model],
+    ),
+    StatusCheck(
+        "image_model",
+        "models",
+        lambda settings: settings.image_api_key is not None,
+        lambda settings: [settings.image_model],
+    ),
+    StatusCheck("purchases", "store", lambda settings: settings.receipt_public_key is not None),
+    StatusCheck("rewards", "store", are_rewards_available),
+    StatusCheck("mail", "delivery", lambda settings: settings.smtp_url is not None),
+]
+
+router = APIRouter(tags=["operations"], dependencies=[Depends(get_current_user_id)])
+
+
+# Synchronous, so that FastAPI runs checks that read the file system off the event loop.
+@router.get("/status")
+def get_status(resources: ResourcesDependency, request: Request) -> ServerStatus:
+    checks = [check.evaluate_settings(resources.settings) for check in STATUS_CHECKS]
+    return ServerStatus(version=request.app.version, checks=checks)

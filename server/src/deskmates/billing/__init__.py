@@ -1,0 +1,1 @@
+"""Subscriptions, coin packs and rewarded videos."""

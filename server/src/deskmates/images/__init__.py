@@ -1,0 +1,1 @@
+"""Image generation, paid for with coins."""
