@@ -11,6 +11,7 @@ from dev.mail_sink import start_mail_sink
 from dev.model_server import start_model_server
 from tests.support.databases import create_test_database
 from tests.support.fake_model import FakeModel
+from tests.support.nodes import ServerNode
 from tests.support.server import RunningServer
 from tests.support.waiting import TIMEOUT_SECONDS
 
@@ -78,13 +79,34 @@ def extra_features():
 
 
 @pytest.fixture
-async def server(settings, clock, model, extra_features):
+async def http_client():
     limits = httpx2.Limits(keepalive_expiry=1)
     async with httpx2.AsyncClient(timeout=TIMEOUT_SECONDS, limits=limits, trust_env=False) as http_client:
-        server = RunningServer(settings, clock, model, extra_features, http_client)
-        await server.start()
-        yield server
-        await server.stop()
+        yield http_client
+
+
+@pytest.fixture
+async def server(settings, clock, model, extra_features, http_client):
+    server = RunningServer(settings, clock, model, extra_features, http_client)
+    await server.start()
+    yield server
+    await server.stop()
+
+
+@pytest.fixture
+async def start_node(settings, model, http_client, tmp_path):
+    """Start `deskmates serve` or `deskmates worker` as a child process, on the system clock."""
+    nodes = []
+
+    async def start_node(*, is_worker=False):
+        node = ServerNode(settings, model, http_client, tmp_path)
+        nodes.append(node)
+        await (node.start_worker() if is_worker else node.start())
+        return node
+
+    yield start_node
+    for node in nodes:
+        await node.kill()
 
 
 @pytest.fixture

@@ -10,16 +10,42 @@ from tests.support.waiting import wait_until
 PASSWORD = "correct horse battery"
 
 
-class RunningServer:
-    """The real application, served on a loopback port from the test's event loop."""
+class ServerUnderTest:
+    """What clients need of a server. A subclass sets `url` when it starts."""
 
-    def __init__(self, settings, clock, model, extra_features, http_client):
+    def __init__(self, settings, model, http_client):
         self.settings = settings
-        self.clock = clock
         self.model = model
         self.http_client = http_client
         self.anonymous = ApiClient(self)
         self.sockets = []
+
+    async def disconnect_sockets(self):
+        while self.sockets:
+            await self.sockets.pop().client.disconnect()
+
+    async def sign_up(self, **fields):
+        defaults = {
+            "email": f"{uuid4().hex}@example.com",
+            "password": PASSWORD,
+            "region": "US",
+            "timezone": "UTC",
+        }
+        return UserClient(self, await self.anonymous.create_record("/auth/signup", **defaults | fields))
+
+    async def log_in(self, user):
+        """Start another session, as on a second device."""
+        return UserClient(
+            self, await self.anonymous.create_record("/auth/login", email=user.email, password=PASSWORD)
+        )
+
+
+class RunningServer(ServerUnderTest):
+    """The real application, served on a loopback port from the test's event loop."""
+
+    def __init__(self, settings, clock, model, extra_features, http_client):
+        super().__init__(settings, model, http_client)
+        self.clock = clock
         self._adapters = Adapters(clock=clock, extra_features=extra_features)
 
     async def start(self):
@@ -33,8 +59,7 @@ class RunningServer:
         self.settings.public_url = self.url
 
     async def stop(self):
-        for socket in self.sockets:
-            await socket.client.disconnect()
+        await self.disconnect_sockets()
         self._http_server.should_exit = True
         await self._task
 
@@ -52,18 +77,3 @@ class RunningServer:
     async def advance_time(self, **duration):
         self.clock.advance_time(timedelta(**duration))
         await self.run_periodic_tasks()
-
-    async def sign_up(self, **fields):
-        defaults = {
-            "email": f"{uuid4().hex}@example.com",
-            "password": PASSWORD,
-            "region": "US",
-            "timezone": "UTC",
-        }
-        return UserClient(self, await self.anonymous.create_record("/auth/signup", **defaults | fields))
-
-    async def log_in(self, user):
-        """Start another session, as on a second device."""
-        return UserClient(
-            self, await self.anonymous.create_record("/auth/login", email=user.email, password=PASSWORD)
-        )
