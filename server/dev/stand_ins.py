@@ -9,6 +9,7 @@ from deskmates.core.settings import Settings
 from dev.billing.stand_in import start_billing_stand_in
 from dev.images.server import start_image_stand_in
 from dev.mail_sink import start_mail_stand_in
+from dev.push_server import start_push_stand_in
 from dev.scripted_model.stand_in import start_model_stand_in
 
 # Each points the settings at itself unless the real service is configured, and yields its `/dev` routes.
@@ -17,6 +18,7 @@ StandInFactory = Callable[[Settings], AbstractAsyncContextManager[Sequence[APIRo
 STAND_IN_FACTORIES: list[StandInFactory] = [
     start_mail_stand_in,
     start_model_stand_in,
+    start_push_stand_in,
     start_image_stand_in,
     start_billing_stand_in,
 ]

@@ -22,6 +22,7 @@ export function buildUser(overrides: Partial<UserPublic> = {}): UserPublic {
     region: 'US',
     timezone: 'America/Los_Angeles',
     language: 'en',
+    quietHours: null,
     tier: 'free',
     coinBalance: 20,
     agentLimit: 1,
@@ -93,6 +94,7 @@ export function buildReminder(overrides: Partial<ReminderPublic> = {}): Reminder
     fireAt: '2020-01-09T17:00:00Z',
     rrule: null,
     state: 'scheduled',
+    lastFiredAt: null,
     ...overrides,
   };
 }

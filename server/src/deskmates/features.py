@@ -16,7 +16,9 @@ from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
 from deskmates.messages.router import router as messages_router
 from deskmates.notes.feature import create_notes_feature
+from deskmates.push.feature import create_push_feature
 from deskmates.reminders.feature import create_reminders_feature
+from deskmates.routines.feature import create_routines_feature
 from deskmates.sync.router import router as sync_router
 from deskmates.tasks.feature import create_tasks_feature
 from deskmates.turns.hooks import TURN_HOOKS
@@ -49,7 +51,9 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
     return [
         _create_base_feature(),
         create_tasks_feature(),
-        create_reminders_feature(),
+        create_reminders_feature(resources),
+        create_routines_feature(resources),
+        create_push_feature(resources),
         create_notes_feature(),
         create_documents_feature(resources),
         create_images_feature(resources),

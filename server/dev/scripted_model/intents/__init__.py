@@ -1,7 +1,9 @@
 """The requests that the scripted model understands. The first match wins."""
 
 from dev.scripted_model.intents.records import RECORD_INTENTS
+from dev.scripted_model.intents.routines import ROUTINE_INTENTS
 
 INTENTS = [
+    *ROUTINE_INTENTS,
     *RECORD_INTENTS,
 ]

@@ -62,6 +62,9 @@ class Settings(BaseSettings):
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
     mail_sender: str = "Deskmates <no-reply@localhost>"
 
+    push_url: HttpUrl = "https://exp.host/--/api/v2/push"
+    push_access_token: SecretStr | None = None
+
     llm_provider: ModelProvider = "openai_compatible"
     llm_base_url: HttpUrl | None = None
     llm_api_key: SecretStr | None = None

@@ -13,4 +13,7 @@ class Note(EditableRecord, table=True):
     agent_id: UUID | None = Field(default=None, foreign_key="agents.id", ondelete="SET NULL", index=True)
     title: str
     body: str
+    # The revision at which the body last changed, and the `editor_id` of that patch.
+    body_revision: int = 0
+    body_editor_id: UUID | None = None
     photo_ids: list[str] = Field(default_factory=list, sa_type=JSON)

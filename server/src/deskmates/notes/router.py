@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from deskmates.core.errors import NotFoundError
 from deskmates.core.pagination import Page, PageQuery, RecordPage, list_records
 from deskmates.core.resources import DatabaseDependency
 from deskmates.notes import service
@@ -28,7 +29,10 @@ async def create_note(database: DatabaseDependency, user_id: CurrentUserId, payl
 async def update_note(
     database: DatabaseDependency, user_id: CurrentUserId, note_id: UUID, patch: NoteUpdate
 ) -> Note:
-    return await database.run_transaction(service.update_note, user_id, note_id, patch)
+    note = await database.run_transaction(service.apply_device_patch, user_id, note_id, patch)
+    if note is None:
+        raise NotFoundError(f"id={note_id} was deleted from notes; the body was kept as a new note")
+    return note
 
 
 @router.delete("/{note_id}", status_code=204)

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from deskmates.core.database import DatabaseSession
@@ -5,6 +6,10 @@ from deskmates.core.signals import Signal
 from deskmates.notifications.models import Notification, NotificationKind
 
 NOTIFICATION_QUEUED = Signal("notification_queued")
+
+# These kinds wait for `READ_GRACE_PERIOD` and are dropped if the user has read the thread by then.
+UNREAD_ONLY_KINDS: set[NotificationKind] = {"reply", "routine", "job"}
+READ_GRACE_PERIOD = timedelta(seconds=3)
 
 
 def create_notification(
@@ -15,6 +20,7 @@ def create_notification(
     title: str,
     body: str,
     agent_id: UUID | None = None,
+    occurrence_id: str | None = None,
 ) -> Notification:
     notification = Notification(
         user_id=user_id,
@@ -22,7 +28,8 @@ def create_notification(
         title=title,
         body=body,
         agent_id=agent_id,
-        due_at=session.current_time,
+        occurrence_id=occurrence_id,
+        due_at=session.current_time + (READ_GRACE_PERIOD if kind in UNREAD_ONLY_KINDS else timedelta()),
         created_at=session.current_time,
     )
     session.add(notification)

@@ -1,13 +1,15 @@
 from uuid import UUID
 
+from pydantic import Field
 from sqlmodel import col
 
 from deskmates.core.database import DatabaseSession
 from deskmates.core.pagination import list_records
 from deskmates.core.schemas import declare_optional
 from deskmates.core.timezones import LocalDateTime, format_local_time
+from deskmates.recurrence.rules import RuleText
 from deskmates.reminders import service
-from deskmates.reminders.models import Reminder
+from deskmates.reminders.models import UPCOMING_STATES, Reminder
 from deskmates.reminders.schemas import ReminderCard, ReminderCreate, ReminderText, ReminderUpdate
 from deskmates.tools.listing import ListArguments, build_list_result
 from deskmates.tools.times import convert_future_time
@@ -17,6 +19,9 @@ from deskmates.tools.types import DatabaseTool, Tool, ToolArguments, ToolResult,
 class CreateReminderArguments(ToolArguments):
     text: ReminderText
     fire_at: LocalDateTime
+    rrule: RuleText | None = Field(
+        default=None, description="RFC 5545 rule to repeat by, such as FREQ=DAILY."
+    )
 
 
 class ReminderIdArguments(ToolArguments):
@@ -26,6 +31,7 @@ class ReminderIdArguments(ToolArguments):
 class UpdateReminderArguments(ReminderIdArguments):
     text: ReminderText = declare_optional()
     fire_at: LocalDateTime = declare_optional()
+    rrule: RuleText | None = declare_optional()
 
 
 def _describe_reminder(reminder: Reminder, timezone: str) -> dict[str, object]:
@@ -33,6 +39,7 @@ def _describe_reminder(reminder: Reminder, timezone: str) -> dict[str, object]:
         "id": reminder.id,
         "text": reminder.text,
         "fire_at": format_local_time(reminder.fire_at, timezone),
+        "rrule": reminder.rrule,
     }
 
 
@@ -46,16 +53,15 @@ def _build_result(reminder: Reminder, context: TurnContext) -> ToolResult:
 def create_reminder(
     session: DatabaseSession, context: TurnContext, arguments: CreateReminderArguments
 ) -> ToolResult:
-    payload = ReminderCreate(
-        text=arguments.text, fire_at=convert_future_time(session, context, arguments.fire_at)
-    )
+    fire_at = convert_future_time(session, context, arguments.fire_at)
+    payload = ReminderCreate(text=arguments.text, fire_at=fire_at, rrule=arguments.rrule or None)
     return _build_result(
         service.create_reminder(session, context.user_id, payload, context.agent_id), context
     )
 
 
 def list_reminders(session: DatabaseSession, context: TurnContext, arguments: ListArguments) -> ToolResult:
-    is_upcoming = col(Reminder.state).in_(("scheduled", "snoozed"))
+    is_upcoming = col(Reminder.state).in_(UPCOMING_STATES)
     page = list_records(session, Reminder, context.user_id, arguments.to_page_request(), is_upcoming)
     return build_list_result(page, lambda reminder: _describe_reminder(reminder, context.timezone))
 
@@ -65,7 +71,7 @@ def update_reminder(
 ) -> ToolResult:
     changes = arguments.model_dump(exclude_unset=True, exclude={"reminder_id"})
     if "fire_at" in changes:
-        changes |= {"fire_at": convert_future_time(session, context, arguments.fire_at), "state": "scheduled"}
+        changes["fire_at"] = convert_future_time(session, context, arguments.fire_at)
     reminder = service.update_reminder(
         session, context.user_id, arguments.reminder_id, ReminderUpdate(**changes)
     )

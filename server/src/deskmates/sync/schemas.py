@@ -9,6 +9,7 @@ from deskmates.jobs.schemas import JobPublic
 from deskmates.messages.schemas import MessagePublic
 from deskmates.notes.schemas import NotePublic
 from deskmates.reminders.schemas import ReminderPublic
+from deskmates.routines.schemas import RoutinePublic
 from deskmates.tasks.schemas import TaskPublic
 from deskmates.turns.schemas import ApprovalPublic
 from deskmates.users.schemas import UserPublic
@@ -28,6 +29,7 @@ class SyncPage(ApiModel):
     messages: list[MessagePublic] = []
     tasks: list[TaskPublic] = []
     reminders: list[ReminderPublic] = []
+    routines: list[RoutinePublic] = []
     notes: list[NotePublic] = []
     jobs: list[JobPublic] = []
     approvals: list[ApprovalPublic] = []

@@ -13,6 +13,7 @@ from deskmates.jobs.models import Job
 from deskmates.messages.models import Message
 from deskmates.notes.models import Note
 from deskmates.reminders.models import Reminder
+from deskmates.routines.models import Routine
 from deskmates.sync.schemas import SyncPage
 from deskmates.tasks.models import Task
 from deskmates.turns.models import Approval
@@ -29,6 +30,7 @@ SYNCED_MODELS: dict[str, SyncedModel] = {
     "messages": Message,
     "tasks": Task,
     "reminders": Reminder,
+    "routines": Routine,
     "notes": Note,
     "jobs": Job,
     "approvals": Approval,

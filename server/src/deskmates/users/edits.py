@@ -33,12 +33,18 @@ class RecordUpdate(PatchModel):
     updated_at: Instant | None = Field(default=None, description="When the edit was made; defaults to now.")
 
 
+def is_record_deleted(
+    session: DatabaseSession, model: type[SyncedRecord], user_id: UUID, record_id: UUID
+) -> bool:
+    get_user(session, user_id)
+    return session.get(Tombstone, (user_id, model.__tablename__, record_id)) is not None
+
+
 def find_created_record(
     session: DatabaseSession, model: type[SyncedT], user_id: UUID, record_id: UUID
 ) -> SyncedT | None:
     """Return the record that an earlier request created with the client-chosen `record_id`."""
-    get_user(session, user_id)
-    if session.get(Tombstone, (user_id, model.__tablename__, record_id)):
+    if is_record_deleted(session, model, user_id, record_id):
         raise RecordDeletedError(f"id={record_id} was deleted from {model.__tablename__}")
     if session.get(model, record_id) is None:
         return None

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, String
+from sqlalchemy import JSON, CheckConstraint, Index, String
 from sqlmodel import Field, SQLModel
 
 from deskmates.core.localization import Language
@@ -24,6 +24,8 @@ class User(Record, table=True):
     timezone: str
     language: Language = Field(default="en", sa_type=String)
     tier: Tier = Field(default="free", sa_type=String)
+    # The local times `start` and `end`, as HH:MM.
+    quiet_hours: dict[str, str] | None = Field(default=None, sa_type=JSON(none_as_null=True))
     coin_balance: int = 0
     revision: int = 0
     # The revision at the latest restore from a backup. Sync cursors issued before it are invalid.

@@ -1,5 +1,8 @@
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
+
+from sqlmodel import col, select
 
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import NotFoundError
@@ -22,6 +25,13 @@ def get_user(session: DatabaseSession, user_id: UUID) -> User:
             raise NotFoundError(f"No user has id={user_id}")
         loaded_users[user_id] = user
     return loaded_users[user_id]
+
+
+def lock_users(session: DatabaseSession, user_ids: Collection[UUID]) -> None:
+    """Lock several users with one query, in id order to avoid deadlocks. `get_user` reuses them."""
+    statement = select(User).where(col(User.id).in_(user_ids)).order_by(col(User.id)).with_for_update()
+    users = session.exec(statement.execution_options(populate_existing=True))
+    session.info.setdefault("loaded_users", {}).update({user.id: user for user in users})
 
 
 def allocate_revision(session: DatabaseSession, user_id: UUID) -> int:

@@ -36,6 +36,7 @@ def upgrade() -> None:
         sa.Column("timezone", sa.String(), nullable=False),
         sa.Column("language", sa.String(), nullable=False),
         sa.Column("tier", sa.String(), nullable=False),
+        sa.Column("quiet_hours", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("coin_balance", sa.Integer(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("restored_revision", sa.Integer(), nullable=False),
@@ -158,12 +159,16 @@ def upgrade() -> None:
         sa.Column("title", sa.String(), nullable=False),
         sa.Column("body", sa.String(), nullable=False),
         sa.Column("agent_id", sa.Uuid(), nullable=True),
+        sa.Column("occurrence_id", sa.String(), nullable=True),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("completed_device_ids", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
     op.create_index(op.f("ix_notifications_due_at"), "notifications", ["due_at"], unique=False)
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -264,6 +269,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_approvals_user_id_revision"), "approvals", ["user_id", "revision"], unique=False)
     op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.String(), nullable=False),
+        sa.Column("occurrence_ids", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_devices_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_devices_session_id")),
+    )
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
         "jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -352,6 +376,8 @@ def upgrade() -> None:
         sa.Column("agent_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.String(), nullable=False),
         sa.Column("body", sa.String(), nullable=False),
+        sa.Column("body_revision", sa.Integer(), nullable=False),
+        sa.Column("body_editor_id", sa.Uuid(), nullable=True),
         sa.Column("photo_ids", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["agent_id"], ["agents.id"], name=op.f("fk_notes_agent_id"), ondelete="SET NULL"
@@ -376,7 +402,10 @@ def upgrade() -> None:
         sa.Column("text", sa.String(), nullable=False),
         sa.Column("fire_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("rrule", sa.String(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(), nullable=True),
         sa.Column("state", sa.String(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["agent_id"], ["agents.id"], name=op.f("fk_reminders_agent_id"), ondelete="SET NULL"
         ),
@@ -386,10 +415,50 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
     )
     op.create_index(op.f("ix_reminders_agent_id"), "reminders", ["agent_id"], unique=False)
+    op.create_index(op.f("ix_reminders_due_at"), "reminders", ["due_at"], unique=False)
     op.create_index(
         op.f("ix_reminders_user_id_created_at_id"), "reminders", ["user_id", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_reminders_user_id_revision"), "reminders", ["user_id", "revision"], unique=False)
+    op.create_table(
+        "routines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_timestamps", sa.JSON(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("prompt", sa.String(), nullable=False),
+        sa.Column("is_pulse", sa.Boolean(), nullable=False),
+        sa.Column("rrule", sa.String(), nullable=False),
+        sa.Column("timezone", sa.String(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(), nullable=False),
+        sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paused", sa.Boolean(), nullable=False),
+        sa.Column("pause_error_code", sa.String(), nullable=True),
+        sa.Column("consecutive_failure_count", sa.Integer(), nullable=False),
+        sa.Column("requires_confirmation", sa.Boolean(), nullable=False),
+        sa.Column("has_untrusted_content", sa.Boolean(), nullable=False),
+        sa.Column("last_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_run_state", sa.String(), nullable=True),
+        sa.Column("last_result", sa.String(), nullable=True),
+        sa.Column("last_error_code", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["agents.id"], name=op.f("fk_routines_agent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_routines_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routines")),
+    )
+    op.create_index(op.f("ix_routines_agent_id"), "routines", ["agent_id"], unique=False)
+    op.create_index(op.f("ix_routines_next_run_at"), "routines", ["next_run_at"], unique=False)
+    op.create_index(
+        op.f("ix_routines_user_id_created_at_id"), "routines", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_routines_user_id_revision"), "routines", ["user_id", "revision"], unique=False)
     op.create_table(
         "stored_files",
         sa.Column("key", sa.String(), nullable=False),
@@ -476,3 +545,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_turns_state"), "turns", ["state"], unique=False)
     op.create_index(op.f("ix_turns_user_id"), "turns", ["user_id"], unique=False)
+    op.create_table(
+        "push_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_id", sa.String(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_push_tickets_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_push_tickets_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_tickets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tickets")),
+    )
+    op.create_index(op.f("ix_push_tickets_device_id"), "push_tickets", ["device_id"], unique=False)
+    op.create_index(op.f("ix_push_tickets_due_at"), "push_tickets", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_push_tickets_notification_id"), "push_tickets", ["notification_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_tickets_user_id"), "push_tickets", ["user_id"], unique=False)

@@ -1,0 +1,1 @@
+"""Delivery of notifications to devices through the Expo push service."""
