@@ -5,6 +5,7 @@ export const COLLECTION_NAMES = [
   // In alphabetical order.
   'agents',
   'approvals',
+  'attachments',
   'jobs',
   'notes',
   'reminders',

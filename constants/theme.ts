@@ -32,6 +32,13 @@ export const tints = {
   slate: '#64748B',
 } as const;
 
+/** Colours of the image viewer, the camera and labels on images, which are dark in both themes. */
+export const mediaColors = {
+  background: 'rgba(0, 0, 0, 0.95)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  foreground: '#FFFFFF',
+} as const;
+
 /** Returns the six-digit hex `color` at 12.5% opacity. */
 export function getTileColor(color: string): string {
   return `${color}20`;

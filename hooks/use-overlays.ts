@@ -17,6 +17,7 @@ export interface MenuOption {
   /** Set on every option of a single-choice menu. */
   isSelected?: boolean;
   isDestructive?: boolean;
+  isDisabled?: boolean;
   onSelect(): void;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -14,6 +14,7 @@ interface IconButtonProps extends TouchableProps {
   color?: string;
   backgroundColor?: string;
   badgeCount?: number;
+  isLoading?: boolean;
 }
 
 export function IconButton({
@@ -22,17 +23,19 @@ export function IconButton({
   color,
   backgroundColor,
   badgeCount = 0,
+  isLoading = false,
   style,
   ...props
 }: IconButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const iconColor = props.disabled ? colors.onSurfaceDisabled : (color ?? colors.onSurface);
   return (
-    <Touchable style={[styles.button, { backgroundColor }, style]} {...props}>
-      <Icon
-        name={icon}
-        size={size}
-        color={props.disabled ? colors.onSurfaceDisabled : (color ?? colors.onSurface)}
-      />
+    <Touchable aria-busy={isLoading} style={[styles.button, { backgroundColor }, style]} {...props}>
+      {isLoading ? (
+        <ActivityIndicator color={iconColor} />
+      ) : (
+        <Icon name={icon} size={size} color={iconColor} />
+      )}
       <View style={styles.badge}>
         <CountBadge count={badgeCount} />
       </View>

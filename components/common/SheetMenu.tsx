@@ -19,31 +19,37 @@ export function SheetMenu({
   const { colors } = useAppTheme();
   return (
     <Sheet title={title} onClose={onClose}>
-      {options.map(({ label, icon, tint, isSelected, isDestructive, onSelect }, index) => (
-        <Touchable
-          key={index}
-          role={isSelected === undefined ? 'button' : 'radio'}
-          label={label}
-          aria-checked={isSelected}
-          onPress={() => {
-            onClose();
-            onSelect();
-          }}
-          style={[
-            styles.option,
-            { borderColor: isSelected ? colors.primary : colors.outlineVariant },
-          ]}
-        >
-          <IconTile
-            icon={icon}
-            tint={isDestructive ? colors.error : (tint ?? colors.primary)}
-            size={48}
-          />
-          <Text style={[styles.label, isDestructive && { color: colors.error }]}>{label}</Text>
-          {isSelected && <Icon name="check-circle" color={colors.primary} />}
-          {isSelected === undefined && <Icon name="chevron-right" size={20} />}
-        </Touchable>
-      ))}
+      {options.map(
+        ({ label, icon, tint, isSelected, isDestructive, isDisabled, onSelect }, index) => (
+          <Touchable
+            key={index}
+            role={isSelected === undefined ? 'button' : 'radio'}
+            label={label}
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => {
+              onClose();
+              onSelect();
+            }}
+            style={[
+              styles.option,
+              { borderColor: isSelected ? colors.primary : colors.outlineVariant },
+              isDisabled && styles.disabled,
+            ]}
+          >
+            <IconTile
+              icon={icon}
+              tint={isDestructive ? colors.error : (tint ?? colors.primary)}
+              size={48}
+            />
+            <Text style={[styles.label, isDestructive && { color: colors.error }]}>{label}</Text>
+            {isSelected && <Icon name="check-circle" color={colors.primary} />}
+            {isSelected === undefined && (
+              <Icon name={isDisabled ? 'lock-outline' : 'chevron-right'} size={20} />
+            )}
+          </Touchable>
+        ),
+      )}
     </Sheet>
   );
 }
@@ -57,5 +63,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
+  disabled: { opacity: 0.45 },
   label: { flex: 1, fontSize: 17, fontWeight: '600' },
 });

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { MediaOverlayProvider } from '@/components/attachments/overlays/MediaOverlayProvider';
 import { AccountContext } from '@/hooks/use-account';
 import { useSession } from '@/hooks/use-session';
 
@@ -12,7 +13,9 @@ export function AccountProvider({ children }: PropsWithChildren): ReactElement |
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>
-        <Portal.Host>{children}</Portal.Host>
+        <MediaOverlayProvider>
+          <Portal.Host>{children}</Portal.Host>
+        </MediaOverlayProvider>
       </QueryClientProvider>
     </AccountContext>
   );

@@ -6,7 +6,12 @@ import { deviceLocale } from '@/services/device/locale';
 import { createSocket } from '@/services/realtime/socket';
 import { asyncKeyValueStorage } from '@/storage/adapters/key-value-storage';
 
+import { previewCamera } from './services/camera';
+import { previewFilePicker } from './services/file-picker';
+import { previewFiles } from './services/files';
+import { previewImageProcessor } from './services/image-processing';
 import { previewNetwork } from './services/network';
+import { previewPermissions } from './services/permissions';
 import { previewSecureStorage } from './services/secure-storage';
 import { getPreviewServerUrl } from './services/server-url';
 import { previewTextSharing } from './services/text-sharing';
@@ -14,11 +19,16 @@ import { previewTextSharing } from './services/text-sharing';
 registerApp({
   serverUrl: getPreviewServerUrl(),
   createSocket,
+  camera: previewCamera,
   clipboard: deviceClipboard,
+  filePicker: previewFilePicker,
+  files: previewFiles,
   haptics: { playImpact: () => undefined },
+  imageProcessor: previewImageProcessor,
   keyValueStorage: asyncKeyValueStorage,
   locale: deviceLocale,
   network: previewNetwork,
+  permissions: previewPermissions,
   secureStorage: previewSecureStorage,
   textSharing: previewTextSharing,
 });

@@ -4,5 +4,6 @@ export { agents } from './agents';
 export { auth } from './auth';
 export { chat } from './chat';
 export { common } from './common';
+export { files } from './files';
 export { notes } from './notes';
 export { settings } from './settings';

@@ -1,3 +1,4 @@
+import { clearLocalFiles, maintainUploads } from '@/services/attachments/effects';
 import { maintainConnection } from '@/services/realtime/connection';
 
 import type { Account } from './account';
@@ -16,6 +17,7 @@ export type SignOutEffect = (account: Account, reason: SignOutReason) => Promise
 export const SIGN_IN_EFFECTS: SignInEffect[] = [
   // Started in this order.
   followAccountLanguage,
+  maintainUploads,
   maintainConnection,
   reportDeviceTimezone,
 ];
@@ -23,4 +25,5 @@ export const SIGN_IN_EFFECTS: SignInEffect[] = [
 export const SIGN_OUT_EFFECTS: SignOutEffect[] = [
   // Run concurrently.
   clearCache,
+  clearLocalFiles,
 ];

@@ -2,6 +2,12 @@ import type { ZodType } from 'zod';
 
 import type { Account } from '@/services/account/account';
 
+import {
+  uploadDeletionHandler,
+  uploadHandler,
+  type UploadDeletionPayload,
+  type UploadPayload,
+} from './attachment-handlers';
 import { messageHandler, type MessagePayload } from './message-handler';
 
 export interface OutboxHandler<Payload> {
@@ -15,10 +21,14 @@ export interface OutboxHandler<Payload> {
 
 export interface OutboxPayloads {
   message: MessagePayload;
+  upload: UploadPayload;
+  uploadDeletion: UploadDeletionPayload;
 }
 
 export type OutboxKind = keyof OutboxPayloads;
 
 export const OUTBOX_HANDLERS: { [Kind in OutboxKind]: OutboxHandler<OutboxPayloads[Kind]> } = {
   message: messageHandler,
+  upload: uploadHandler,
+  uploadDeletion: uploadDeletionHandler,
 };

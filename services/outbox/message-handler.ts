@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
+import { requireUploads } from '@/services/attachments/uploads';
 import type { MessageSendAcknowledgement, MessageSendRequest } from '@/types/api.generated';
 import { AppError } from '@/utils/app-error';
 import { isMessageTooLong } from '@/utils/message-length';
+import { getThreadQueueKey } from '@/utils/queue-keys';
 
 import type { OutboxHandler } from './handlers';
 
@@ -20,7 +22,7 @@ export type MessagePayload = z.infer<typeof payloadSchema>;
 
 export const messageHandler: OutboxHandler<MessagePayload> = {
   payloadSchema,
-  getQueueKey: ({ agentId }) => `thread/${agentId}`,
+  getQueueKey: ({ agentId }) => getThreadQueueKey(agentId),
 
   async send(account, payload) {
     // The server closes the socket on an oversized event, which would be retried without end.
@@ -30,6 +32,7 @@ export const messageHandler: OutboxHandler<MessagePayload> = {
         message: `text.length=${payload.text.length} exceeds ${MAX_MESSAGE_LENGTH}`,
       });
     }
+    if (payload.attachmentIds?.length) await requireUploads(account, payload.attachmentIds);
     const { message, turnId } = await account.socket.request<MessageSendAcknowledgement>(
       'message:send',
       payload satisfies MessageSendRequest,

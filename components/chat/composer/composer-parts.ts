@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { DraftEditor } from '@/hooks/chat/use-draft';
 import type { AgentPublic } from '@/types/api.generated';
 
+import { AttachButton } from './AttachButton';
+import { DraftAttachments } from './DraftAttachments';
 import { LengthWarning } from './LengthWarning';
 import { SendButton } from './SendButton';
 
@@ -15,5 +17,7 @@ export type ComposerSlot = 'header' | 'leading' | 'trailing';
 
 export const COMPOSER_PARTS: { slot: ComposerSlot; Part: ComponentType<ComposerPartProps> }[] = [
   { slot: 'header', Part: LengthWarning },
+  { slot: 'header', Part: DraftAttachments },
+  { slot: 'leading', Part: AttachButton },
   { slot: 'trailing', Part: SendButton },
 ];

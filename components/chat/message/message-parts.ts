@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { MessageAttachments } from '@/components/attachments/MessageAttachments';
 import type { MessagePublic } from '@/types/api.generated';
 
 import { MessageBody } from './MessageBody';
@@ -16,6 +17,7 @@ export interface MessagePartProps {
 export const MESSAGE_PARTS: ComponentType<MessagePartProps>[] = [
   // From top to bottom.
   MessageBody,
+  MessageAttachments,
   TurnFailure,
   MessageTime,
 ];

@@ -1,8 +1,10 @@
 import type { Services } from '@/services/device';
 import type { FakeServer } from '@/tests/support/fake-server';
 
+import { fakeCamera, FakeFilePicker, FakeFiles, FakeImageProcessor } from './files';
 import { FakeLocale } from './locale';
 import { FakeNetwork } from './network';
+import { FakePermissions } from './permissions';
 import { FakeStorage } from './storage';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -15,11 +17,16 @@ export function createFakeServices(server: FakeServer) {
     serverUrl: 'https://server.test',
     httpAdapter: server.httpAdapter,
     createSocket: server.createSocket,
+    camera: fakeCamera,
     clipboard: { copyText: jest.fn(async (_text: string) => undefined) },
+    filePicker: new FakeFilePicker(),
+    files: new FakeFiles(),
     haptics: { playImpact: jest.fn() },
+    imageProcessor: new FakeImageProcessor(),
     keyValueStorage: new FakeStorage(),
     locale: new FakeLocale(),
     network,
+    permissions: new FakePermissions(),
     secureStorage: new FakeStorage(),
     textSharing: { shareText: jest.fn(async (_text: string) => undefined) },
   } satisfies Services;
