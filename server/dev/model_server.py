@@ -1,96 +1,117 @@
-"""A local server that speaks the chat completions protocol, for development, tests and benchmarks."""
+"""A local server that speaks each model provider's protocol, for development, tests and benchmarks."""
 
 import asyncio
-import json
-import re
-from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
-from dataclasses import dataclass, field
+from dataclasses import dataclass
+from functools import partial
+from itertools import count
 from typing import Any
-from uuid import uuid4
 
+import orjson
 from aiohttp import web
+from aiohttp.typedefs import Handler
 
 from dev.loopback import serve_on_loopback
+from dev.model_protocols.anthropic_messages import ANTHROPIC_MESSAGES
+from dev.model_protocols.chat_completions import CHAT_COMPLETIONS
+from dev.model_protocols.responses import RESPONSES
+from dev.model_protocols.script import JsonObject, ScriptedCall, ScriptedReply, TokenEvent, WireProtocol
+
+__all__ = ["Responder", "ScriptedCall", "ScriptedReply", "WireRequest", "call_tool", "start_model_server"]
+
+MODEL_IDS = ("scripted", "scripted-small")
+# A key that contains this word is refused; any other is accepted.
+INVALID_KEY_MARKER = "invalid"
+
+# Receives the request body in the chat completions form, whatever its protocol.
+Responder = Callable[[JsonObject], ScriptedReply]
 
 
 @dataclass(frozen=True)
-class ScriptedCall:
-    name: str
-    # A string is sent as it is, which allows malformed JSON.
-    arguments: dict[str, Any] | str
-    provider_data: dict[str, Any] = field(default_factory=dict)
+class WireRequest:
+    """A request as it was sent."""
 
-
-@dataclass(frozen=True)
-class ScriptedReply:
-    text: str = ""
-    tool_calls: Sequence[ScriptedCall] = ()
-    status_code: int = 200
-    token_interval_seconds: float = 0
-    # Awaited before each token, with the token's index.
-    before_token: Callable[[int], Awaitable[object]] | None = None
-
-
-# Receives the request body.
-Responder = Callable[[dict[str, Any]], ScriptedReply]
+    path: str
+    api_key: str
+    body: JsonObject | None
 
 
 def call_tool(name: str, /, **arguments: Any) -> ScriptedReply:
     return ScriptedReply(tool_calls=[ScriptedCall(name, arguments)])
 
 
-def _encode_chunk(choices: list[dict[str, Any]], **fields: Any) -> bytes:
-    chunk = {"id": "chatcmpl-scripted", "object": "chat.completion.chunk", "created": 0, "model": "scripted"}
-    return f"data: {json.dumps(chunk | {'choices': choices} | fields)}\n\n".encode()
+def _build_error_response(status_code: int, message: str) -> web.Response:
+    return web.json_response(
+        {"error": {"message": message}}, status=status_code, headers={"retry-after-ms": "1"}
+    )
 
 
-def _encode_delta(delta: dict[str, Any], finish_reason: str | None = None) -> bytes:
-    return _encode_chunk([{"index": 0, "delta": delta, "finish_reason": finish_reason}])
+def _encode_event(event: JsonObject) -> bytes:
+    name_line = f"event: {event['type']}\n" if "type" in event else ""
+    return name_line.encode() + b"data: " + orjson.dumps(event) + b"\n\n"
 
 
-def _split_call(index: int, call: ScriptedCall) -> list[dict[str, Any]]:
-    arguments = call.arguments if isinstance(call.arguments, str) else json.dumps(call.arguments)
-    middle = len(arguments) // 2
-    function = {"name": call.name, "arguments": arguments[:middle]}
-    return [
-        {"index": index, "id": f"call_{uuid4().hex}", "type": "function", "function": function}
-        | call.provider_data,
-        {"index": index, "function": {"arguments": arguments[middle:]}},
-    ]
-
-
-async def _stream_reply(request: web.Request, reply: ScriptedReply) -> web.StreamResponse:
+async def _stream_reply(
+    request: web.Request, protocol: WireProtocol, reply: ScriptedReply
+) -> web.StreamResponse:
     response = web.StreamResponse(headers={"Content-Type": "text/event-stream"})
     await response.prepare(request)
-    tokens = re.findall(r"\s*\S+", reply.text)
-    for token_index, token in enumerate(tokens):
-        if reply.before_token:
-            await reply.before_token(token_index)
-        await response.write(_encode_delta({"content": token}))
-        await asyncio.sleep(reply.token_interval_seconds)
-    for index, call in enumerate(reply.tool_calls):
-        for fragment in _split_call(index, call):
-            await response.write(_encode_delta({"tool_calls": [fragment]}))
-    await response.write(_encode_delta({}, "tool_calls" if reply.tool_calls else "stop"))
-    usage = {"prompt_tokens": (request.content_length or 0) // 4, "completion_tokens": len(tokens)}
-    await response.write(_encode_chunk([], usage=usage | {"total_tokens": sum(usage.values())}))
-    await response.write(b"data: [DONE]\n\n")
+    token_indexes = count()
+    for event in reply.raw_events or protocol.generate_events(reply, (request.content_length or 0) // 4):
+        if isinstance(event, TokenEvent) and reply.before_token:
+            await reply.before_token(next(token_indexes))
+        await response.write(_encode_event(event))
+        if isinstance(event, TokenEvent):
+            await asyncio.sleep(reply.token_interval_seconds)
+    if protocol is CHAT_COMPLETIONS and not reply.raw_events:
+        await response.write(b"data: [DONE]\n\n")
     return response
 
 
+async def _answer_request(
+    create_reply: Responder, protocol: WireProtocol, request: web.Request
+) -> web.StreamResponse:
+    reply = create_reply(protocol.normalize_request(await request.json()))
+    if reply.status_code != 200:
+        return _build_error_response(reply.status_code, reply.text)
+    return await _stream_reply(request, protocol, reply)
+
+
+async def _list_models(request: web.Request) -> web.Response:
+    if "anthropic-version" in request.headers:
+        fields = {"type": "model", "created_at": "2027-01-01T00:00:00Z", "lifecycle": "active"}
+        models: list[JsonObject] = [
+            fields | {"id": model_id, "display_name": model_id} for model_id in MODEL_IDS
+        ]
+        return web.json_response({"data": models, "has_more": False})
+    models = [
+        {"id": model_id, "object": "model", "created": 1_000 - index, "owned_by": "deskmates"}
+        for index, model_id in enumerate((*MODEL_IDS, "scripted-embedding"))
+    ]
+    return web.json_response({"object": "list", "data": models})
+
+
 @asynccontextmanager
-async def start_model_server(create_reply: Responder) -> AsyncIterator[str]:
-    """Yield the value for `DESKMATES_LLM_BASE_URL`."""
+async def start_model_server(
+    create_reply: Responder, on_request: Callable[[WireRequest], None] | None = None
+) -> AsyncIterator[str]:
+    """Yield the value for `DESKMATES_LLM_BASE_URL`, which is the same for every provider."""
 
-    async def create_completion(request: web.Request) -> web.StreamResponse:
-        reply = create_reply(await request.json())
-        if reply.status_code != 200:
-            error = {"error": {"message": reply.text}}
-            return web.json_response(error, status=reply.status_code, headers={"retry-after-ms": "1"})
-        return await _stream_reply(request, reply)
+    @web.middleware
+    async def check_api_key(request: web.Request, handler: Handler) -> web.StreamResponse:
+        api_key = request.headers.get("Authorization", "").removeprefix("Bearer ")
+        if on_request:
+            on_request(
+                WireRequest(request.path, api_key, await request.json() if request.body_exists else None)
+            )
+        if INVALID_KEY_MARKER in api_key:
+            return _build_error_response(401, f"Incorrect API key provided: {api_key}")
+        return await handler(request)
 
-    application = web.Application(client_max_size=64 * 1024 * 1024)
-    application.router.add_post("/v1/chat/completions", create_completion)
+    application = web.Application(client_max_size=64 * 1024 * 1024, middlewares=[check_api_key])
+    application.router.add_get("/v1/models", _list_models)
+    for protocol in (CHAT_COMPLETIONS, RESPONSES, ANTHROPIC_MESSAGES):
+        application.router.add_post(protocol.path, partial(_answer_request, create_reply, protocol))
     async with serve_on_loopback(application) as url:
         yield f"{url}/v1"

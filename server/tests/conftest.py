@@ -45,7 +45,7 @@ def clock():
 @pytest.fixture
 async def model():
     model = FakeModel()
-    async with start_model_server(model.create_reply) as model.base_url:
+    async with start_model_server(model.create_reply, model.wire_requests.append) as model.base_url:
         yield model
 
 
@@ -62,6 +62,9 @@ def settings(tmp_path, template_settings, database_url, model):
         llm_base_url=model.base_url,
         llm_api_key="server-model-key",
         llm_model="fake-model",
+        openai_base_url=model.base_url,
+        anthropic_base_url=model.base_url,
+        gemini_base_url=model.base_url,
     )
 
 

@@ -12,6 +12,7 @@ from dev.scripted_model.conversation import Conversation, parse_conversation
 from dev.scripted_model.intents import INTENTS
 
 TOKEN_INTERVAL_SECONDS = 0.02
+VENDOR_URL_SETTINGS = {"openai_base_url", "anthropic_base_url", "gemini_base_url"}
 
 INTRODUCTION = (
     "I'm a **scripted stand-in**, not a real model. Put a model key in `server/.env` to use a real one. "
@@ -44,6 +45,9 @@ async def start_model_stand_in(settings: Settings) -> AsyncIterator[Sequence[API
         settings.llm_provider = "openai_compatible"
         settings.llm_base_url = base_url
         settings.llm_model = "scripted"
+        # A personal key is tried against the stand-in too, unless its vendor's address is set.
+        for name in VENDOR_URL_SETTINGS - settings.model_fields_set:
+            setattr(settings, name, base_url)
         print(
             "Text model: a scripted stand-in. Set DESKMATES_LLM_* in server/.env for a real one.", flush=True
         )

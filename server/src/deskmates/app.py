@@ -24,8 +24,10 @@ from deskmates.openapi import build_openapi_document
 from deskmates.realtime import RealtimeServer
 from deskmates.scheduler import Scheduler
 from deskmates.turns.loop import TurnDependencies
+from deskmates.turns.message_attachments import AttachmentReader
 from deskmates.turns.model_access import ModelAccess
 from deskmates.turns.runner import TurnRunner
+from deskmates.turns.summaries import ThreadSummarizer
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -45,15 +47,25 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     tools = {tool.name: tool for feature in features for tool in feature.tools}
     context_providers = [provider for feature in features for provider in feature.context_providers]
-    image_loaders = [loader for feature in features for loader in feature.image_loaders]
+    attachment_reader = AttachmentReader(
+        [loader for feature in features for loader in feature.image_loaders],
+        [describer for feature in features for describer in feature.attachment_describers],
+    )
     fallback_responders = [responder for feature in features for responder in feature.fallback_responders]
     job_handlers = [handler for feature in features for handler in feature.job_handlers]
     periodic_tasks = [task for feature in features for task in feature.periodic_tasks]
 
     realtime_server = RealtimeServer(resources)
+    summarizer = ThreadSummarizer(resources.database, model_access)
     turn_runner = TurnRunner(
         TurnDependencies(
-            resources, model_access, tools, context_providers, image_loaders, fallback_responders
+            resources,
+            model_access,
+            summarizer,
+            tools,
+            context_providers,
+            attachment_reader,
+            fallback_responders,
         )
     )
     job_runner = JobRunner(resources, job_handlers)
@@ -66,6 +78,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(resources.close)
             stack.push_async_callback(model_access.client.close)
+            stack.push_async_callback(summarizer.close)
             await stack.enter_async_context(resources.signals)
             for feature in features:
                 for create_lifespan in feature.lifespans:
@@ -83,6 +96,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.resources = resources
+    app.state.model_client = model_access.client
     app.state.scheduler = scheduler
     app.state.tools = tools
     app.openapi = cache(partial(build_openapi_document, app))  # type: ignore[method-assign]

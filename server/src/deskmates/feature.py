@@ -12,7 +12,7 @@ from deskmates.core.hooks import Hook
 from deskmates.jobs.handlers import JobHandler
 from deskmates.tools.types import Tool
 from deskmates.turns.context import ContextProvider
-from deskmates.turns.extensions import FallbackResponder, ImageLoader
+from deskmates.turns.extensions import AttachmentDescriber, FallbackResponder, ImageLoader
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -21,6 +21,7 @@ class Feature:
     tools: Sequence[Tool] = ()
     context_providers: Sequence[ContextProvider] = ()
     image_loaders: Sequence[ImageLoader] = ()
+    attachment_describers: Sequence[AttachmentDescriber] = ()
     fallback_responders: Sequence[FallbackResponder] = ()
     job_handlers: Sequence[JobHandler] = ()
     periodic_tasks: Sequence[PeriodicTask] = ()

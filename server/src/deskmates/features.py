@@ -6,6 +6,9 @@ from deskmates.agents.router import router as agents_router
 from deskmates.agents.service import AgentDeleting
 from deskmates.billing.feature import create_billing_feature
 from deskmates.coins.router import router as coins_router
+from deskmates.context_window.reading import READ_RESULT_TOOL
+from deskmates.context_window.service import delete_window
+from deskmates.context_window.tool_selection import LOAD_TOOLS_TOOL
 from deskmates.core.health import router as health_router
 from deskmates.core.hooks import Hook
 from deskmates.core.resources import Resources
@@ -15,6 +18,8 @@ from deskmates.images.feature import create_images_feature
 from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
 from deskmates.messages.router import router as messages_router
+from deskmates.messages.service import ThreadClearing
+from deskmates.model_keys.router import router as model_keys_router
 from deskmates.notes.feature import create_notes_feature
 from deskmates.push.feature import create_push_feature
 from deskmates.reminders.feature import create_reminders_feature
@@ -24,6 +29,7 @@ from deskmates.tasks.feature import create_tasks_feature
 from deskmates.turns.hooks import TURN_HOOKS
 from deskmates.turns.model_access import ModelAccess
 from deskmates.turns.router import router as turns_router
+from deskmates.usage.router import router as usage_router
 from deskmates.users.router import router as users_router
 
 
@@ -47,9 +53,18 @@ def _create_base_feature() -> Feature:
     )
 
 
+def _create_model_feature() -> Feature:
+    return Feature(
+        routers=[model_keys_router, usage_router],
+        tools=[READ_RESULT_TOOL, LOAD_TOOLS_TOOL],
+        hooks=[Hook(ThreadClearing, delete_window)],
+    )
+
+
 def create_features(resources: Resources, model_access: ModelAccess) -> list[Feature]:
     return [
         _create_base_feature(),
+        _create_model_feature(),
         create_tasks_feature(),
         create_reminders_feature(resources),
         create_routines_feature(resources),

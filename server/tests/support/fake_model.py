@@ -9,7 +9,9 @@ class FakeModel:
 
     def __init__(self):
         self.base_url = None
+        # Bodies in the chat completions form, and every request as it was sent.
         self.requests = []
+        self.wire_requests = []
         self.create_default_reply = lambda body: ScriptedReply("OK")
         self._replies = deque()
 

@@ -1,9 +1,11 @@
 """The requests that the scripted model understands. The first match wins."""
 
+from dev.scripted_model.intents.maintenance import MAINTENANCE_INTENTS
 from dev.scripted_model.intents.records import RECORD_INTENTS
 from dev.scripted_model.intents.routines import ROUTINE_INTENTS
 
 INTENTS = [
+    *MAINTENANCE_INTENTS,
     *ROUTINE_INTENTS,
     *RECORD_INTENTS,
 ]

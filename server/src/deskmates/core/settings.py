@@ -36,7 +36,9 @@ HostPattern = Annotated[str, AfterValidator(normalize_host_pattern)]
 HostPatternList = Annotated[list[HostPattern], NoDecode, BeforeValidator(_split_comma_separated)]
 HttpUrl = Annotated[str, Field(pattern=r"^https?://[^\s/]+\S*$")]
 SmtpUrl = Annotated[str, Field(pattern=r"^smtps?://(\S+@)?[\w.-]+(:\d{1,5})?/?$")]
-ModelProvider = Literal["openai_compatible"]
+ModelVendor = Literal["openai", "anthropic", "gemini"]
+ModelProvider = Literal[ModelVendor, "openai_compatible"]
+ModelVendorList = Annotated[list[ModelVendor], NoDecode, BeforeValidator(_split_comma_separated)]
 
 
 class Settings(BaseSettings):
@@ -70,6 +72,17 @@ class Settings(BaseSettings):
     llm_api_key: SecretStr | None = None
     llm_model: str | None = None
     llm_context_tokens: int = Field(default=32_000, ge=4_000)
+    llm_stall_timeout_seconds: float = Field(default=120, gt=0)
+    daily_token_quota_free: int = Field(default=500_000, ge=0)
+    daily_token_quota_starter: int = Field(default=2_000_000, ge=0)
+    daily_token_quota_plus: int = Field(default=5_000_000, ge=0)
+    daily_token_quota_pro: int = Field(default=15_000_000, ge=0)
+
+    personal_key_providers: ModelVendorList = ["openai", "anthropic", "gemini"]
+    personal_key_context_tokens: int = Field(default=64_000, ge=4_000)
+    openai_base_url: HttpUrl = "https://api.openai.com/v1"
+    anthropic_base_url: HttpUrl = "https://api.anthropic.com"
+    gemini_base_url: HttpUrl = "https://generativelanguage.googleapis.com/v1beta/openai"
 
     image_base_url: HttpUrl = "https://api.openai.com/v1"
     image_api_key: SecretStr | None = None

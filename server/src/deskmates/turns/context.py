@@ -1,14 +1,17 @@
-"""The model request of one step."""
+"""What a model is told at each step of a turn."""
 
 from collections.abc import Callable, Iterable, Sequence
 from uuid import UUID
 
 from deskmates.agents.models import Agent
+from deskmates.context_window.budget import MAX_HISTORY_ROW_COUNT, ThreadContext
+from deskmates.context_window.entries import SIGNIFICANT_DELAY
+from deskmates.context_window.service import load_message_rows, load_window_state
 from deskmates.core.database import DatabaseSession
 from deskmates.core.localization import LANGUAGE_NAMES
-from deskmates.llm.types import ModelRequest, ToolDefinition
+from deskmates.core.timezones import format_local_time
+from deskmates.llm.types import ToolDefinition
 from deskmates.tools.types import Tool, TurnContext
-from deskmates.turns.history import load_history
 from deskmates.turns.models import Turn
 from deskmates.users.service import get_user
 
@@ -42,22 +45,35 @@ def build_turn_context(session: DatabaseSession, turn: Turn, agent: Agent) -> Tu
     )
 
 
-def build_model_request(
+def load_thread_context(
     session: DatabaseSession,
     turn: Turn,
     agent: Agent,
     tools: Iterable[Tool],
     context_providers: Sequence[ContextProvider],
-) -> ModelRequest:
+) -> ThreadContext:
     context = build_turn_context(session, turn, agent)
     sections = [
         SYSTEM_PROMPT.format(agent_name=agent.name, language=LANGUAGE_NAMES[context.language]),
         agent.instructions and f"The user's instructions for you:\n{agent.instructions}",
         *(provide_context(session, context) for provide_context in context_providers),
     ]
-    return ModelRequest(
+    window = load_window_state(session, agent.id)
+    is_delayed = session.current_time - turn.created_at > SIGNIFICANT_DELAY
+    return ThreadContext(
         system_prompt="\n\n".join(section for section in sections if section),
-        entries=load_history(session, turn),
+        window=window,
+        rows=load_message_rows(
+            session,
+            agent.id,
+            after_sequence=window.cut_sequence,
+            through_sequence=turn.sequence,
+            row_limit=MAX_HISTORY_ROW_COUNT,
+        ),
+        turn_sequence=turn.sequence,
+        prompt_suffix=f"\n[It is now {format_local_time(session.current_time, turn.timezone)}]"
+        if is_delayed
+        else "",
         tools=[
             ToolDefinition(tool.name, tool.description, tool.parameters_schema)
             for tool in tools

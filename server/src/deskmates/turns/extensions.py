@@ -21,3 +21,6 @@ FallbackResponder = Callable[[DatabaseSession, Turn], FallbackReply | None]
 
 # Receives a user id and one message's attachment ids, and returns the images among them.
 ImageLoader = Callable[[UUID, Sequence[UUID]], Awaitable[Sequence[ModelImage]]]
+
+# Receives the same arguments, and returns text to append to the message. It marks third-party text itself.
+AttachmentDescriber = Callable[[UUID, Sequence[UUID]], Awaitable[str]]

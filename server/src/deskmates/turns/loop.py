@@ -2,25 +2,28 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import partial
 from typing import Literal
 
-from deskmates.agents.service import get_active_agent
 from deskmates.core.background import defer_cancellation
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
 from deskmates.core.resources import Resources
 from deskmates.llm.errors import ModelError, ModelUnavailableError
-from deskmates.llm.types import ModelConfig, ModelReply, ModelRequest
+from deskmates.llm.types import ModelReply
 from deskmates.tools.types import Tool
-from deskmates.turns.context import ContextProvider, build_model_request
+from deskmates.turns.context import ContextProvider, load_thread_context
 from deskmates.turns.deltas import DeltaStream
-from deskmates.turns.extensions import FallbackResponder, ImageLoader
+from deskmates.turns.extensions import FallbackResponder
 from deskmates.turns.lifecycle import end_turn
+from deskmates.turns.message_attachments import AttachmentReader
+from deskmates.turns.metered_attempt import MeteredAttempt
 from deskmates.turns.model_access import ModelAccess
+from deskmates.turns.model_requests import ModelRequester
 from deskmates.turns.models import Turn
+from deskmates.turns.summaries import ThreadSummarizer
 from deskmates.turns.tool_calls import ToolCallExecutor
 from deskmates.turns.transcript import append_turn_message
-from deskmates.users.attempts import Attempt
 
 MAX_STEP_COUNT = 12
 
@@ -33,9 +36,10 @@ class StepLimitReachedError(DeskmatesError):
 class TurnDependencies:
     resources: Resources
     model_access: ModelAccess
+    summarizer: ThreadSummarizer
     tools: Mapping[str, Tool]
     context_providers: Sequence[ContextProvider]
-    image_loaders: Sequence[ImageLoader]
+    attachment_reader: AttachmentReader
     fallback_responders: Sequence[FallbackResponder]
 
 
@@ -43,9 +47,17 @@ class TurnLoop:
     def __init__(self, dependencies: TurnDependencies, turn: Turn) -> None:
         self._dependencies = dependencies
         self._turn = turn
-        self._attempt = Attempt(turn, dependencies.resources.database)
+        self._attempt = MeteredAttempt(turn, dependencies.resources.database)
         self._executor = ToolCallExecutor(self._attempt, dependencies.tools)
-        self._stream = DeltaStream(dependencies.resources.events, turn)
+        load_context = partial(
+            load_thread_context,
+            tools=dependencies.tools.values(),
+            context_providers=dependencies.context_providers,
+        )
+        self._requester = ModelRequester(
+            self._attempt, dependencies.model_access, load_context, dependencies.attachment_reader
+        )
+        self.stream = DeltaStream(dependencies.resources.events, turn)
 
     async def run_steps(self) -> None:
         if self._turn.origin == "approval" and self._turn.source_id:
@@ -55,17 +67,26 @@ class TurnLoop:
         except ModelError:
             if not await self._attempt.run_transaction(self._end_with_fallback_reply):
                 raise
+        finally:
+            if self._requester.summary_request:
+                self._dependencies.summarizer.start_summary(self._requester.summary_request)
+
+    async def abort_turn(self, outcome: Literal["cancelled"] | DeskmatesError) -> None:
+        """End the turn early, keeping the text that was streamed so far."""
+        await self._attempt.run_transaction(
+            end_turn, outcome, self.stream.get_text(), id=self.stream.message_id
+        )
 
     def _end_with_fallback_reply(self, session: DatabaseSession, turn: Turn) -> bool:
         for create_reply in self._dependencies.fallback_responders:
             if reply := create_reply(session, turn):
-                end_turn(session, turn, "done", reply.text, id=self._stream.message_id, cards=reply.cards)
+                end_turn(session, turn, "done", reply.text, id=self.stream.message_id, cards=reply.cards)
                 return True
         return False
 
     async def _run_model_steps(self) -> None:
         for step_index in range(MAX_STEP_COUNT):
-            reply = await self._request_reply()
+            reply = await self._requester.request_reply(self.stream)
             if not reply.tool_calls:
                 if step_index == 0 and self._turn.origin == "user" and not reply.text.strip():
                     raise ModelUnavailableError("The model's reply has no text and no tool call")
@@ -73,7 +94,7 @@ class TurnLoop:
                     end_turn,
                     "done",
                     reply.text,
-                    id=self._stream.message_id,
+                    id=self.stream.message_id,
                     provider_data=reply.provider_data,
                 )
                 return
@@ -83,32 +104,10 @@ class TurnLoop:
                 return
         raise StepLimitReachedError(f"The turn reached MAX_STEP_COUNT={MAX_STEP_COUNT}")
 
-    async def abort_turn(self, outcome: Literal["cancelled"] | DeskmatesError) -> None:
-        """End the turn early, keeping the text that was streamed so far."""
-        await self._attempt.run_transaction(
-            end_turn, outcome, self._stream.get_text(), id=self._stream.message_id
-        )
-
-    def _prepare_request(self, session: DatabaseSession, turn: Turn) -> tuple[ModelConfig, ModelRequest]:
-        dependencies = self._dependencies
-        agent = get_active_agent(session, turn.user_id, turn.agent_id)
-        config = dependencies.model_access.resolve_config(session, agent)
-        tools = dependencies.tools.values()
-        return config, build_model_request(session, turn, agent, tools, dependencies.context_providers)
-
-    async def _request_reply(self) -> ModelReply:
-        config, request = await self._attempt.run_query(self._prepare_request)
-        try:
-            return await self._dependencies.model_access.client.stream_reply(
-                config, request, self._stream.append_text
-            )
-        finally:
-            self._stream.flush()
-
     async def _run_tool_step(self, reply: ModelReply) -> None:
-        step_id = self._stream.message_id
+        step_id = self.stream.message_id
         step_values = {"step_id": step_id, "provider_data": reply.provider_data}
-        self._stream = DeltaStream(self._dependencies.resources.events, self._turn)
+        self.stream = DeltaStream(self._dependencies.resources.events, self._turn)
         if reply.text:
             await defer_cancellation(
                 self._attempt.run_transaction(

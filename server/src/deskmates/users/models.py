@@ -27,6 +27,8 @@ class User(Record, table=True):
     # The local times `start` and `end`, as HH:MM.
     quiet_hours: dict[str, str] | None = Field(default=None, sa_type=JSON(none_as_null=True))
     coin_balance: int = 0
+    # The id of the personal model key. Without one, a reply needs no query for it.
+    byok_key_ref: UUID | None = None
     revision: int = 0
     # The revision at the latest restore from a backup. Sync cursors issued before it are invalid.
     restored_revision: int = 0

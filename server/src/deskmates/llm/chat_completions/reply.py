@@ -3,49 +3,81 @@
 from typing import Any
 from uuid import uuid4
 
-from deskmates.llm.chat_completions.request import is_json_object
-from deskmates.llm.errors import ModelUnavailableError
-from deskmates.llm.types import ModelReply, TextListener, TokenUsage, ToolCall
+import orjson
+
+from deskmates.llm.errors import ModelUnavailableError, convert_error_event
+from deskmates.llm.streaming import DONE_EVENT
+from deskmates.llm.types import ModelReply, TextListener, TokenUsage, ToolCall, is_json_object
 
 STANDARD_FRAGMENT_KEYS = {"index", "id", "type", "function"}
+# Message fields that servers require back: DeepSeek's reasoning, OpenRouter's and Gemini's signatures.
+OPAQUE_DELTA_KEYS = {"reasoning_content", "reasoning_details", "extra_content"}
 
 
-class ReplyAssembler:
+def _parse_usage(usage: dict[str, Any]) -> TokenUsage:
+    """Gemini counts thinking in `total_tokens` only."""
+    input_tokens = usage.get("prompt_tokens") or 0
+    output_tokens = max(usage.get("completion_tokens") or 0, (usage.get("total_tokens") or 0) - input_tokens)
+    return TokenUsage(input_tokens, output_tokens)
+
+
+class ChatCompletionAssembler:
     def __init__(self, on_text: TextListener) -> None:
-        self.is_complete = False
+        self._is_complete = False
         self._on_text = on_text
         self._text_fragments: list[str] = []
         self._calls: list[ToolCall] = []
         self._latest_call_by_index: dict[int | None, ToolCall] = {}
         self._call_by_index_and_id: dict[tuple[int | None, str], ToolCall] = {}
         self._usage = TokenUsage()
+        self._provider_data: dict[str, Any] = {}
 
-    def add_chunk(self, chunk: dict[str, Any]) -> None:
-        if chunk.get("error"):
-            raise ModelUnavailableError("The model provider sent an error event in the stream")
-        if usage := chunk.get("usage"):
-            self._usage = TokenUsage(usage.get("prompt_tokens") or 0, usage.get("completion_tokens") or 0)
-        for choice in chunk.get("choices") or ():
+    def add_event(self, event: dict[str, Any]) -> None:
+        if event is DONE_EVENT:
+            self._is_complete = True
+        if error := event.get("error"):
+            raise convert_error_event(error)
+        if usage := event.get("usage"):
+            self._usage = _parse_usage(usage)
+        for choice in event.get("choices") or ():
             delta = choice.get("delta") or {}
             if text := delta.get("content") or delta.get("refusal"):
                 self._text_fragments.append(text)
                 self._on_text(text)
             for fragment in delta.get("tool_calls") or ():
                 self._add_call_fragment(fragment)
+            for key in delta.keys() & OPAQUE_DELTA_KEYS:
+                self._add_opaque_fragment(key, delta[key])
             if choice.get("finish_reason"):
-                self.is_complete = True
+                self._is_complete = True
 
     def build_reply(self) -> ModelReply:
-        if not self.is_complete:
+        if not self._is_complete:
             raise ModelUnavailableError("The model stream ended without a finish_reason or [DONE]")
-        return ModelReply(text="".join(self._text_fragments), tool_calls=self._calls, usage=self._usage)
+        return ModelReply(
+            "".join(self._text_fragments), self._calls, self._provider_data or None, self._usage
+        )
+
+    def _add_opaque_fragment(self, key: str, value: Any) -> None:
+        if isinstance(value, str | list) and key in self._provider_data:
+            self._provider_data[key] += value
+        elif value:
+            self._provider_data[key] = value
 
     def _add_call_fragment(self, fragment: dict[str, Any]) -> None:
         function = fragment.get("function") or {}
         index, call_id = fragment.get("index"), fragment.get("id") or ""
         name, arguments = function.get("name") or "", function.get("arguments") or ""
+        if not isinstance(arguments, str):
+            arguments = orjson.dumps(arguments).decode()
         call = self._find_continued_call(index, call_id, name, arguments)
+        if call is None and not (call_id or name or arguments.strip()):
+            return
         if call is None:
+            # A server that numbers no call may have sent this call's name in a fragment of its own.
+            name = name or (
+                self._calls[-1].name if self._calls and index in self._latest_call_by_index else ""
+            )
             is_id_usable = call_id and all(other_call.id != call_id for other_call in self._calls)
             call = ToolCall(id=call_id if is_id_usable else f"call_{uuid4().hex}", name="", arguments="")
             self._calls.append(call)
@@ -53,7 +85,11 @@ class ReplyAssembler:
         self._latest_call_by_index[index] = call
         call.name = call.name or name
         call.arguments += arguments
-        call.provider_data |= {key: fragment[key] for key in fragment.keys() - STANDARD_FRAGMENT_KEYS}
+        call.provider_data |= {
+            key: fragment[key]
+            for key in fragment.keys() - STANDARD_FRAGMENT_KEYS
+            if fragment[key] is not None
+        }
 
     def _find_continued_call(
         self, index: int | None, call_id: str, name: str, arguments: str
@@ -67,7 +103,10 @@ class ReplyAssembler:
             return None
         call = identified_call or self._latest_call_by_index.get(index)
         if call is None:
-            return self._calls[-1] if self._calls and not name and not call_id else None
+            is_continuation = self._calls and not (
+                name or call_id or is_json_object(self._calls[-1].arguments)
+            )
+            return self._calls[-1] if is_continuation else None
         has_other_name = name and call.name and name != call.name
-        restarts_arguments = name and arguments and is_json_object(call.arguments)
+        restarts_arguments = arguments.lstrip().startswith("{") and is_json_object(call.arguments)
         return None if has_other_name or restarts_arguments else call

@@ -38,6 +38,7 @@ def upgrade() -> None:
         sa.Column("tier", sa.String(), nullable=False),
         sa.Column("quiet_hours", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("coin_balance", sa.Integer(), nullable=False),
+        sa.Column("byok_key_ref", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("restored_revision", sa.Integer(), nullable=False),
         sa.CheckConstraint("coin_balance >= 0", name=op.f("ck_users_coin_balance_not_negative")),
@@ -138,6 +139,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "daily_usage",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("input_tokens", sa.BigInteger(), nullable=False),
+        sa.Column("output_tokens", sa.BigInteger(), nullable=False),
+        sa.Column("background_tokens", sa.BigInteger(), nullable=False),
+        sa.Column("server_key_tokens", sa.BigInteger(), nullable=False),
+        sa.Column("notified_token_limit", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_usage_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "day", "agent_id", name=op.f("pk_daily_usage")),
+    )
+    op.create_table(
         "entitlements",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("granted_tier", sa.String(), nullable=False),
@@ -150,6 +166,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
     )
     op.create_index(op.f("ix_entitlements_expires_at"), "entitlements", ["expires_at"], unique=False)
+    op.create_table(
+        "model_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.String(), nullable=False),
+        sa.Column("model", sa.String(), nullable=False),
+        sa.Column("encrypted_api_key", sa.String(), nullable=False),
+        sa.Column("masked_key", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_model_keys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_model_keys")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_model_keys_user_id")),
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -502,6 +533,24 @@ def upgrade() -> None:
         op.f("ix_tasks_user_id_created_at_id"), "tasks", ["user_id", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_tasks_user_id_revision"), "tasks", ["user_id", "revision"], unique=False)
+    op.create_table(
+        "thread_windows",
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("cut_sequence", sa.Integer(), nullable=False),
+        sa.Column("summary", sa.String(), nullable=False),
+        sa.Column("summary_sequence", sa.Integer(), nullable=False),
+        sa.Column("has_untrusted_content", sa.Boolean(), nullable=False),
+        sa.Column("image_refusal_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["agents.id"], name=op.f("fk_thread_windows_agent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_thread_windows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("agent_id", name=op.f("pk_thread_windows")),
+    )
+    op.create_index(op.f("ix_thread_windows_user_id"), "thread_windows", ["user_id"], unique=False)
     op.create_table(
         "turns",
         sa.Column("id", sa.Uuid(), nullable=False),

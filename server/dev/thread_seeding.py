@@ -1,0 +1,44 @@
+"""Bulk insertion of a long thread, for tests and benchmarks."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import insert
+from sqlmodel import Session
+
+from deskmates.agents.models import Agent
+from deskmates.messages.models import Message
+
+FILLER_TEXT = "stored message " * 13
+
+
+def seed_thread(
+    session: Session, agent_id: UUID, message_count: int, created_at: datetime, **column_values: Any
+) -> None:
+    """Append `message_count` messages that alternate between the user and the agent."""
+    agent = session.get_one(Agent, agent_id)
+    first_sequence = agent.last_sequence + 1
+    template = Message(
+        user_id=agent.user_id,
+        agent_id=agent_id,
+        sequence=0,
+        turn_sequence=0,
+        role="user",
+        timezone="UTC",
+        created_at=created_at,
+        **column_values,
+    ).model_dump(exclude={"id"})
+    rows = [
+        template
+        | {
+            "sequence": first_sequence + index,
+            "turn_sequence": first_sequence + index - index % 2,
+            "role": "agent" if index % 2 else "user",
+            "text": f"Message {index}: {FILLER_TEXT}",
+            "updated_at": created_at,
+        }
+        for index in range(message_count)
+    ]
+    session.connection().execute(insert(Message), rows)
+    agent.last_sequence += message_count

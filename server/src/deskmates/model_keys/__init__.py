@@ -1,0 +1,1 @@
+"""Users' personal model keys."""
