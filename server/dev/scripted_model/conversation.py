@@ -9,7 +9,9 @@ from typing import Any
 
 from dev.model_server import ScriptedReply
 
-HEADER_PATTERN = re.compile(r"\[\w+ (?P<local_time>\d{4}-\d\d-\d\dT\d\d:\d\d)[^\]]*\]\n")
+HEADER_PATTERN = re.compile(
+    r"\[\w+ (?P<local_time>\d{4}-\d\d-\d\dT\d\d:\d\d)[^\]]*\]\n(?:\[The user's agent .*\]\n)?"
+)
 TRAILER_PATTERN = re.compile(r"\n\[It is now [^\]]*\]$")
 
 

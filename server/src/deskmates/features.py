@@ -14,6 +14,7 @@ from deskmates.core.hooks import Hook
 from deskmates.core.resources import Resources
 from deskmates.documents.feature import create_documents_feature
 from deskmates.feature import Feature
+from deskmates.handoffs.feature import create_handoffs_feature
 from deskmates.images.feature import create_images_feature
 from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
@@ -72,6 +73,7 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_notes_feature(),
         create_documents_feature(resources),
         create_images_feature(resources),
+        create_handoffs_feature(resources),
         create_billing_feature(resources),
         create_admin_feature(),
     ]

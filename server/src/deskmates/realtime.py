@@ -11,8 +11,10 @@ from pydantic import ValidationError
 
 from deskmates.core.background import TaskSet
 from deskmates.core.errors import InvalidInputError, convert_exception, format_validation_errors
+from deskmates.core.metrics import CONNECTED_SOCKETS
 from deskmates.core.resources import Resources
 from deskmates.core.schemas import ApiModel, InputModel
+from deskmates.core.settings import REDIS_TIMEOUT_SECONDS, Settings
 from deskmates.turns.schemas import (
     ErrorAcknowledgement,
     MessageCancelAcknowledgement,
@@ -46,12 +48,23 @@ def _parse_request(request_model: type[RequestT], payload: object) -> RequestT:
         raise InvalidInputError(format_validation_errors(error.errors())) from None
 
 
+def _create_client_manager(settings: Settings) -> socketio.AsyncRedisManager | None:
+    """With Redis, an event reaches the user's devices on every node."""
+    if not settings.redis_url:
+        return None
+    redis_options = {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS, "socket_timeout": None}
+    return socketio.AsyncRedisManager(
+        settings.redis_url, channel="deskmates:socket", redis_options=redis_options
+    )
+
+
 class RealtimeServer:
     def __init__(self, resources: Resources) -> None:
         self._resources = resources
         self._tasks = TaskSet()
         self.socket_server = socketio.AsyncServer(
             async_mode="asgi",
+            client_manager=_create_client_manager(resources.settings),
             # Handles one client's events one at a time, in the order of arrival.
             async_handlers=False,
             # Authentication is by token and never by cookie, so the origin grants nothing.
@@ -67,6 +80,7 @@ class RealtimeServer:
             SESSION_REVOKED, lambda session_id: self._tasks.start_task(self._disconnect_session(session_id))
         )
         self._tasks.start_task(self._forward_events())
+        CONNECTED_SOCKETS.set_function(lambda: len(self.socket_server.eio.sockets))
 
     async def __aexit__(self, *_exception_info: object) -> None:
         await self._tasks.close()

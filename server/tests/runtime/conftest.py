@@ -2,6 +2,7 @@ import pytest
 from sqlmodel import select
 
 from deskmates.turns.models import Turn
+from tests.runtime.team import Team
 from tests.support.letters import LetterService
 from tests.support.waiting import wait_until
 
@@ -29,3 +30,12 @@ def wait_until_idle(server):
         return not session.exec(select(Turn.id).where(Turn.state.in_(("queued", "running")))).first()
 
     return lambda: wait_until(lambda: server.database.run_query(is_idle))
+
+
+@pytest.fixture
+async def team(user, model):
+    await user.set_tier("plus")
+    team = Team(user, model)
+    for name in ("Ada", "Bob"):
+        await team.add_agent(name)
+    return team

@@ -29,8 +29,10 @@ class LetterService:
         self.preview_event = asyncio.Event()
         self.preview_event.set()
         self.preview_count = 0
+        self.latest_context = None
 
     def authorize_call(self, session, context, arguments):
+        self.latest_context = context
         if not self.is_authorized:
             raise ToolError("is_authorized=False")
 

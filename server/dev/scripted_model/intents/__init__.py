@@ -3,9 +3,11 @@
 from dev.scripted_model.intents.maintenance import MAINTENANCE_INTENTS
 from dev.scripted_model.intents.records import RECORD_INTENTS
 from dev.scripted_model.intents.routines import ROUTINE_INTENTS
+from dev.scripted_model.intents.runtime import RUNTIME_INTENTS
 
 INTENTS = [
     *MAINTENANCE_INTENTS,
+    *RUNTIME_INTENTS,
     *ROUTINE_INTENTS,
     *RECORD_INTENTS,
 ]

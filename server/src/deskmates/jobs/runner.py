@@ -69,7 +69,7 @@ class JobRunner:
         await self._leases.recover_after_restart()
 
     async def __aexit__(self, *_exception_info: object) -> None:
-        await self._tasks.close()
+        await self._leases.stop_work(self._tasks, self._resources.settings.shutdown_grace_seconds)
 
     async def _dispatch_jobs(self) -> None:
         database = self._resources.database

@@ -9,6 +9,7 @@ from sqlmodel import col, select
 from deskmates.agents.service import AgentDeleting
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
+from deskmates.core.metrics import ENDED_JOBS
 from deskmates.core.signals import Signal
 from deskmates.jobs.models import Job, JobState, JobType
 from deskmates.jobs.schemas import JobPublic, JobUpdateEvent
@@ -77,6 +78,7 @@ def _end_job(session: DatabaseSession, job: Job, state: JobState) -> None:
     job.due_at = None
     job.lease_expires_at = None
     save_job(session, job)
+    ENDED_JOBS.labels(job.type, state).inc()
     session.run_hooks(JobEnded(job))
     session.send_signal(JOB_ENDED, job.id)
 

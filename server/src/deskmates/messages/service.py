@@ -28,6 +28,11 @@ def serialize_cards(cards: Sequence[Card]) -> list[dict[str, Any]]:
     return [card.model_dump(mode="json") for card in cards]
 
 
+def remove_nul_characters(text: str) -> str:
+    """A model, page or mail can produce NUL, which PostgreSQL cannot store."""
+    return text.replace("\x00", "")
+
+
 def allocate_sequence(agent: Agent) -> int:
     agent.last_sequence += 1
     return agent.last_sequence
@@ -47,10 +52,12 @@ def append_message(
     text: str = "",
     *,
     cards: Sequence[Card] = (),
+    model_text: str | None = None,
     **column_values: Any,
 ) -> Message:
     """Add a message to the end of the agent's thread. `column_values` sets further `Message` fields."""
     sequence = allocate_sequence(agent)
+    text = remove_nul_characters(text)
     defaults: dict[str, Any] = {
         "turn_sequence": sequence,
         "timezone": get_user(session, agent.user_id).timezone,
@@ -61,6 +68,7 @@ def append_message(
         sequence=sequence,
         role=role,
         text=text,
+        model_text=model_text and remove_nul_characters(model_text),
         cards=serialize_cards(cards),
         created_at=session.current_time,
         **(defaults | column_values),

@@ -93,6 +93,8 @@ class BaseTool(Generic[ArgumentsT]):
     is_offered: Callable[[TurnContext], bool] = is_text_agent
     # Raises if the call is not permitted. Runs before an approval is requested, and again once it is granted.
     authorize: Callable[[DatabaseSession, TurnContext, ArgumentsT], object] | None = None
+    # Raises the reason why the tool is not offered, when the model calls it with invalid arguments anyway.
+    explain_unoffered: Callable[[DatabaseSession, TurnContext], object] | None = None
     # Demands an approval whatever the effect and the confirmation switch.
     requires_approval: Callable[[DatabaseSession, TurnContext, ArgumentsT], bool] | None = None
     # Builds the approval card. The default shows every argument.

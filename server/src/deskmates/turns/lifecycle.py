@@ -13,6 +13,7 @@ from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
 from deskmates.core.leases import acquire_lease
 from deskmates.core.localization import LocalizedText
+from deskmates.core.metrics import ENDED_TURNS
 from deskmates.core.signals import Signal
 from deskmates.messages.models import Message
 from deskmates.messages.schemas import MessagePublic
@@ -31,7 +32,7 @@ from deskmates.users.records import find_record, get_record, save_record
 from deskmates.users.service import get_user
 
 # The key is the agent's id.
-TURN_QUEUED = Signal("turn_queued")
+TURN_QUEUED = Signal("turn_queued", is_local=True)
 TURN_CANCELLED = Signal("turn_cancelled")
 
 MAX_AUTOMATIC_ATTEMPT_COUNT = 3
@@ -137,6 +138,7 @@ def end_turn(
     if turn.state == "failed":
         set_thread_preview(session, agent, FAILURE_PREVIEW.format(get_user(session, turn.user_id).language))
     _release_thread(session, turn, agent)
+    ENDED_TURNS.labels(turn.origin, turn.state).inc()
     session.run_hooks(TurnEnded(turn, message))
     session.publish_event(turn.user_id, _build_outcome_event(turn, MessagePublic.model_validate(message)))
 

@@ -45,7 +45,9 @@ class TurnRunner:
         signals.add_listener(TURN_CANCELLED, self._leases.cancel_task)
 
     async def __aexit__(self, *_exception_info: object) -> None:
-        await self._tasks.close()
+        await self._leases.stop_work(
+            self._tasks, self._dependencies.resources.settings.shutdown_grace_seconds
+        )
 
     async def _poll_turns(self) -> None:
         """Find the work whose signal was lost or was sent before this process started."""

@@ -12,7 +12,7 @@ from deskmates.core.errors import DeskmatesError, convert_exception
 from deskmates.core.leases import LeaseLostError
 from deskmates.llm.types import ToolCall
 from deskmates.messages.models import Message
-from deskmates.tools.errors import OutcomeUnknownError
+from deskmates.tools.errors import InvalidToolArgumentsError, OutcomeUnknownError
 from deskmates.tools.types import ApprovalPreview, AsyncTool, DatabaseTool, Tool, ToolArguments, TurnContext
 from deskmates.turns.approvals import build_default_preview, request_approval
 from deskmates.turns.context import build_turn_context
@@ -48,12 +48,22 @@ def _load_approved_call(session: DatabaseSession, turn: Turn, approval_id: UUID)
     return ToolCall(f"call_{uuid4().hex}", approval.tool_name, approval.arguments, approval.provider_data)
 
 
+def _build_context(session: DatabaseSession, turn: Turn) -> TurnContext:
+    return build_turn_context(session, turn, get_active_agent(session, turn.user_id, turn.agent_id))
+
+
+def _explain_unoffered_tool(session: DatabaseSession, turn: Turn, tool: Tool) -> None:
+    context = _build_context(session, turn)
+    if tool.explain_unoffered and not tool.is_offered(context):
+        tool.explain_unoffered(session, context)
+
+
 def _check_policy(
     session: DatabaseSession, turn: Turn, request: _CallRequest, tool: Tool, arguments: ToolArguments
 ) -> tuple[TurnContext, bool]:
     """Return the call's context and whether it still needs an approval."""
     context = replace(
-        build_turn_context(session, turn, get_active_agent(session, turn.user_id, turn.agent_id)),
+        _build_context(session, turn),
         message_id=request.message_id,
         is_approved=request.approval_id is not None,
     )
@@ -121,7 +131,7 @@ class ToolCallExecutor:
         request = _CallRequest(call, column_values | {"tool_effect": tool and tool.effect}, approval_id)
         try:
             tool = get_tool(self._tools, call.name)
-            arguments = tool.parse_arguments(call.arguments)
+            arguments = await self._parse_arguments(tool, call)
             context, needs_approval = await self._attempt.run_query(_check_policy, request, tool, arguments)
             if needs_approval:
                 await self._request_approval(request, tool, context, arguments)
@@ -140,6 +150,14 @@ class ToolCallExecutor:
             await (defer_cancellation(execution) if tool.effect == "external" else execution)
         elif tool.wait_after_commit:
             await tool.wait_after_commit(context)
+
+    async def _parse_arguments(self, tool: Tool, call: ToolCall) -> ToolArguments:
+        try:
+            arguments: ToolArguments = tool.parse_arguments(call.arguments)
+        except InvalidToolArgumentsError:
+            await self._attempt.run_query(_explain_unoffered_tool, tool)
+            raise
+        return arguments
 
     async def _request_approval(
         self, request: _CallRequest, tool: Tool, context: TurnContext, arguments: ToolArguments

@@ -13,7 +13,7 @@ from deskmates.core.errors import DeskmatesError
 from deskmates.llm.types import ToolCall
 from deskmates.messages.models import Message, MessageRole, StoredToolCall, ToolCallStatus
 from deskmates.messages.schemas import MessagePublic
-from deskmates.messages.service import append_message, serialize_cards
+from deskmates.messages.service import append_message, remove_nul_characters, serialize_cards
 from deskmates.tools.errors import OutcomeUnknownError, ToolError
 from deskmates.tools.types import ToolResult
 from deskmates.turns.models import Approval, Turn
@@ -122,7 +122,7 @@ def store_call_failure(
 ) -> None:
     message = get_record(session, Message, turn.user_id, message_id)
     message.status = "failed"
-    message.text = str(error)
+    message.text = remove_nul_characters(str(error))
     message.error = error.to_response().model_dump()
     if isinstance(error, ToolError):
         message.cards = serialize_cards(error.cards)

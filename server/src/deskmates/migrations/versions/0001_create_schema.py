@@ -595,6 +595,44 @@ def upgrade() -> None:
     op.create_index(op.f("ix_turns_state"), "turns", ["state"], unique=False)
     op.create_index(op.f("ix_turns_user_id"), "turns", ["user_id"], unique=False)
     op.create_table(
+        "handoffs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("from_agent_id", sa.Uuid(), nullable=False),
+        sa.Column("to_agent_id", sa.Uuid(), nullable=False),
+        sa.Column("mode", sa.String(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("depth", sa.Integer(), nullable=False),
+        sa.Column("asking_turn_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("target_turn_id", sa.Uuid(), nullable=True),
+        sa.Column("wait_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["from_agent_id"], ["agents.id"], name=op.f("fk_handoffs_from_agent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_handoffs_job_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["to_agent_id"], ["agents.id"], name=op.f("fk_handoffs_to_agent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_handoffs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_handoffs")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_handoffs_job_id")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_handoffs_message_id")),
+    )
+    op.create_index(op.f("ix_handoffs_asking_turn_id"), "handoffs", ["asking_turn_id"], unique=False)
+    op.create_index(
+        op.f("ix_handoffs_from_agent_id_wait_expires_at"),
+        "handoffs",
+        ["from_agent_id", "wait_expires_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_handoffs_target_turn_id"), "handoffs", ["target_turn_id"], unique=False)
+    op.create_index(op.f("ix_handoffs_to_agent_id"), "handoffs", ["to_agent_id"], unique=False)
+    op.create_index(op.f("ix_handoffs_user_id"), "handoffs", ["user_id"], unique=False)
+    op.create_table(
         "push_tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
