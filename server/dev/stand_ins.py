@@ -10,6 +10,7 @@ from dev.billing.stand_in import start_billing_stand_in
 from dev.images.server import start_image_stand_in
 from dev.mail_sink import start_mail_stand_in
 from dev.push_server import start_push_stand_in
+from dev.sample_shop import start_shop_stand_in
 from dev.scripted_model.stand_in import start_model_stand_in
 
 # Each points the settings at itself unless the real service is configured, and yields its `/dev` routes.
@@ -21,4 +22,5 @@ STAND_IN_FACTORIES: list[StandInFactory] = [
     start_push_stand_in,
     start_image_stand_in,
     start_billing_stand_in,
+    start_shop_stand_in,
 ]

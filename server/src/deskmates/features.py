@@ -5,6 +5,7 @@ from deskmates.admin.feature import create_admin_feature
 from deskmates.agents.router import router as agents_router
 from deskmates.agents.service import AgentDeleting
 from deskmates.billing.feature import create_billing_feature
+from deskmates.browsing.feature import create_browsing_feature
 from deskmates.coins.router import router as coins_router
 from deskmates.context_window.reading import READ_RESULT_TOOL
 from deskmates.context_window.service import delete_window
@@ -72,6 +73,7 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_push_feature(resources),
         create_notes_feature(),
         create_documents_feature(resources),
+        create_browsing_feature(resources, model_access),
         create_images_feature(resources),
         create_handoffs_feature(resources),
         create_billing_feature(resources),

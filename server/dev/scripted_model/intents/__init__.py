@@ -1,11 +1,13 @@
 """The requests that the scripted model understands. The first match wins."""
 
+from dev.scripted_model.intents.browsing import BROWSING_INTENTS
 from dev.scripted_model.intents.maintenance import MAINTENANCE_INTENTS
 from dev.scripted_model.intents.records import RECORD_INTENTS
 from dev.scripted_model.intents.routines import ROUTINE_INTENTS
 from dev.scripted_model.intents.runtime import RUNTIME_INTENTS
 
 INTENTS = [
+    *BROWSING_INTENTS,
     *MAINTENANCE_INTENTS,
     *RUNTIME_INTENTS,
     *ROUTINE_INTENTS,

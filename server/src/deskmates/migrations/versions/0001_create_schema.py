@@ -633,6 +633,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_handoffs_to_agent_id"), "handoffs", ["to_agent_id"], unique=False)
     op.create_index(op.f("ix_handoffs_user_id"), "handoffs", ["user_id"], unique=False)
     op.create_table(
+        "monitors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("page_text", sa.String(), nullable=True),
+        sa.Column("value", sa.String(), nullable=True),
+        sa.Column("is_condition_met", sa.Boolean(), nullable=False),
+        sa.Column("uses_browser", sa.Boolean(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["jobs.id"], name=op.f("fk_monitors_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_monitors_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_monitors")),
+    )
+    op.create_index(op.f("ix_monitors_user_id"), "monitors", ["user_id"], unique=False)
+    op.create_table(
         "push_tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -1,0 +1,1 @@
+"""Reading, monitoring and operating web pages within the operator's allowlist."""

@@ -1,0 +1,1 @@
+"""Headless Chromium, confined to the allowlist and unable to submit without approval."""

@@ -1,0 +1,1 @@
+"""Jobs that check a page at an interval."""
