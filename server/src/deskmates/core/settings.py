@@ -93,6 +93,10 @@ class Settings(BaseSettings):
     reward_public_keys: Annotated[CommaSeparatedList, AfterValidator(validate_key_set)] = []
     reward_ad_units: CommaSeparatedList = []
 
+    libreoffice_path: str = "soffice"
+    tesseract_path: str = "tesseract"
+    ocr_languages: CommaSeparatedList = ["eng", "spa", "chi_sim"]
+
     browsing_allowlist: HostPatternList = []
     private_host_allowlist: HostPatternList = []
     chromium_path: str | None = None
