@@ -45,7 +45,7 @@ class ReceiptSigner:
             "iat": purchased_at,
             "exp": purchased_at + RECEIPT_LIFETIME,
         }
-        return jwt.encode(claims | overrides, self._private_key, "ES256")
+        return jwt.encode(claims | overrides, jwt.Key.load(self._private_key, "ES256"))
 
 
 class CallbackSigner:

@@ -20,7 +20,11 @@ async def test_coin_pack_is_credited_once_however_often_it_is_sent(user, sign_re
 
 @pytest.mark.parametrize(
     ("key", "algorithm"),
-    [(ec.generate_private_key(ec.SECP256R1()), "ES256"), (None, "none"), ("k" * 32, "HS256")],
+    [
+        (jwt.Key.load(ec.generate_private_key(ec.SECP256R1()), "ES256"), "ES256"),
+        (None, "none"),
+        (jwt.Key.load("k" * 32, "HS256"), "HS256"),
+    ],
 )
 async def test_forged_receipt_changes_nothing(user, sign_receipt, key, algorithm):
     claims = jwt.decode(sign_receipt(user, "pro_monthly"), options={"verify_signature": False})

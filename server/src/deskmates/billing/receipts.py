@@ -42,7 +42,7 @@ def verify_receipt(settings: Settings, token: str) -> Receipt:
     try:
         claims = jwt.decode(
             token,
-            load_public_key(settings.receipt_public_key),
+            jwt.Key.load(load_public_key(settings.receipt_public_key), RECEIPT_ALGORITHM),
             algorithms=[RECEIPT_ALGORITHM],
             audience=RECEIPT_AUDIENCE,
             # An applied receipt is acknowledged again even after its expiry.
