@@ -39,6 +39,8 @@ export const mediaColors = {
   foreground: '#FFFFFF',
 } as const;
 
+export const coinColors = { face: '#FCD34D', edge: '#D97706' } as const;
+
 /** Returns the six-digit hex `color` at 12.5% opacity. */
 export function getTileColor(color: string): string {
   return `${color}20`;

@@ -1,7 +1,13 @@
 import { registerApp } from '@/components/providers/register-app';
 import { createDeviceServices } from '@/services/device';
 
+import { requestChoiceInAlert } from './fakes/alert-choice';
+import { createFakeVendors } from './fakes/vendors';
+
+const deviceServices = createDeviceServices();
+
 registerApp({
-  ...createDeviceServices(),
+  ...deviceServices,
   // Stand-ins for services that have no vendor in development override the device's here.
+  ...createFakeVendors(deviceServices.serverUrl, requestChoiceInAlert),
 });

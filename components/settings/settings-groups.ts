@@ -5,6 +5,7 @@ import type { TextKey } from '@/hooks/use-text';
 import { AccountRow } from './AccountRow';
 import { AppearanceRow } from './AppearanceRow';
 import { LanguageRow } from './LanguageRow';
+import { OperatorStatusRow } from './OperatorStatusRow';
 import { PasswordRow } from './PasswordRow';
 import { SignOutRow } from './SignOutRow';
 
@@ -29,6 +30,13 @@ export const SETTINGS_GROUPS: SettingsGroup[] = [
       // How the app looks and behaves.
       AppearanceRow,
       LanguageRow,
+    ],
+  },
+  {
+    titleKey: 'status:group',
+    rows: [
+      // Read-only information.
+      OperatorStatusRow,
     ],
   },
   {

@@ -6,7 +6,9 @@ import { deviceLocale } from '@/services/device/locale';
 import { createSocket } from '@/services/realtime/socket';
 import { asyncKeyValueStorage } from '@/storage/adapters/key-value-storage';
 
+import { createFakeVendors } from '../fakes/vendors';
 import { previewCamera } from './services/camera';
+import { requestChoiceInDialog } from './services/dialog-choice';
 import { previewFilePicker } from './services/file-picker';
 import { previewFiles } from './services/files';
 import { previewImageProcessor } from './services/image-processing';
@@ -16,9 +18,12 @@ import { previewSecureStorage } from './services/secure-storage';
 import { getPreviewServerUrl } from './services/server-url';
 import { previewTextSharing } from './services/text-sharing';
 
+const serverUrl = getPreviewServerUrl();
+
 registerApp({
-  serverUrl: getPreviewServerUrl(),
+  serverUrl,
   createSocket,
+  ...createFakeVendors(serverUrl, requestChoiceInDialog),
   camera: previewCamera,
   clipboard: deviceClipboard,
   filePicker: previewFilePicker,

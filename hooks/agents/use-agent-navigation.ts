@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '@/hooks/use-overlays';
-import { useUser } from '@/hooks/use-records';
+import { useInterstitial } from '@/hooks/store/use-interstitial';
 import type { AgentPublic } from '@/types/api.generated';
 
-import { useAgents } from './use-agents';
+import { useCanCreateAgent } from './use-agent-limit';
 
 interface AgentNavigation {
   openAgent: (agent: AgentPublic) => void;
@@ -15,24 +13,19 @@ interface AgentNavigation {
 
 /** Decides where a tap on a card of the agent grid leads. */
 export function useAgentNavigation(): AgentNavigation {
-  const { t } = useTranslation('agents');
-  const dialog = useDialog();
-  const { agentLimit } = useUser();
-  const { activeAgents } = useAgents();
+  const canCreateAgent = useCanCreateAgent();
+  const showInterstitialIfDue = useInterstitial();
 
-  const openAgent = useCallback((agent: AgentPublic) => router.navigate(`/agents/${agent.id}`), []);
+  const openAgent = useCallback(
+    async (agent: AgentPublic) => {
+      if (agent.kind === 'text') await showInterstitialIfDue();
+      router.navigate(`/agents/${agent.id}`);
+    },
+    [showInterstitialIfDue],
+  );
 
-  function openAgentCreation(): void {
-    if (activeAgents.filter(({ kind }) => kind !== 'guide').length < agentLimit) {
-      router.navigate('/agents/new');
-      return;
-    }
-    void dialog.alert({
-      icon: 'account-multiple-outline',
-      title: t('limit.title'),
-      message: t('limit.message', { count: agentLimit }),
-    });
-  }
-
-  return { openAgent, openAgentCreation };
+  return {
+    openAgent,
+    openAgentCreation: () => router.navigate(canCreateAgent ? '/agents/new' : '/paywall'),
+  };
 }

@@ -5,5 +5,8 @@ export { auth } from './auth';
 export { chat } from './chat';
 export { common } from './common';
 export { files } from './files';
+export { images } from './images';
 export { notes } from './notes';
 export { settings } from './settings';
+export { status } from './status';
+export { store } from './store';

@@ -1,4 +1,5 @@
 import { clearLocalFiles, maintainUploads } from '@/services/attachments/effects';
+import { followEntitlements } from '@/services/billing/purchases';
 import { maintainConnection } from '@/services/realtime/connection';
 
 import type { Account } from './account';
@@ -20,6 +21,7 @@ export const SIGN_IN_EFFECTS: SignInEffect[] = [
   maintainUploads,
   maintainConnection,
   reportDeviceTimezone,
+  followEntitlements,
 ];
 
 export const SIGN_OUT_EFFECTS: SignOutEffect[] = [

@@ -3,6 +3,8 @@ import type { AxiosAdapter } from 'axios';
 import { createSocket, type SocketFactory } from '@/services/realtime/socket';
 import { asyncKeyValueStorage, type KeyValueStorage } from '@/storage/adapters/key-value-storage';
 
+import { unavailableAds, type InterstitialAds, type RewardedAds } from './ads';
+import { unavailableBilling, type Billing } from './billing';
 import { deviceCamera, type CameraService } from './camera';
 import { deviceClipboard, type ClipboardService } from './clipboard';
 import { deviceFilePicker, type FilePicker } from './file-picker';
@@ -22,16 +24,19 @@ export interface Services {
   /** Replaces the transport of axios. */
   httpAdapter?: AxiosAdapter;
   createSocket: SocketFactory;
+  billing: Billing;
   camera: CameraService;
   clipboard: ClipboardService;
   filePicker: FilePicker;
   files: FileService;
   haptics: HapticsService;
   imageProcessor: ImageProcessor;
+  interstitialAds: InterstitialAds;
   keyValueStorage: KeyValueStorage;
   locale: LocaleService;
   network: NetworkService;
   permissions: PermissionService;
+  rewardedAds: RewardedAds;
   secureStorage: SecureStorage;
   textSharing: TextSharingService;
 }
@@ -40,16 +45,19 @@ export function createDeviceServices(): Services {
   return {
     serverUrl: getServerUrl(),
     createSocket,
+    billing: unavailableBilling,
     camera: deviceCamera,
     clipboard: deviceClipboard,
     filePicker: deviceFilePicker,
     files: deviceFiles,
     haptics: deviceHaptics,
     imageProcessor: deviceImageProcessor,
+    interstitialAds: unavailableAds,
     keyValueStorage: asyncKeyValueStorage,
     locale: deviceLocale,
     network: deviceNetwork,
     permissions: devicePermissions,
+    rewardedAds: unavailableAds,
     secureStorage: deviceSecureStorage,
     textSharing: deviceTextSharing,
   };

@@ -9,6 +9,7 @@ import {
   type UploadPayload,
 } from './attachment-handlers';
 import { messageHandler, type MessagePayload } from './message-handler';
+import { receiptHandler, type ReceiptPayload } from './receipt-handler';
 
 export interface OutboxHandler<Payload> {
   /** Validates a stored payload. It must keep accepting what earlier releases stored. */
@@ -21,6 +22,7 @@ export interface OutboxHandler<Payload> {
 
 export interface OutboxPayloads {
   message: MessagePayload;
+  receipt: ReceiptPayload;
   upload: UploadPayload;
   uploadDeletion: UploadDeletionPayload;
 }
@@ -29,6 +31,7 @@ export type OutboxKind = keyof OutboxPayloads;
 
 export const OUTBOX_HANDLERS: { [Kind in OutboxKind]: OutboxHandler<OutboxPayloads[Kind]> } = {
   message: messageHandler,
+  receipt: receiptHandler,
   upload: uploadHandler,
   uploadDeletion: uploadDeletionHandler,
 };

@@ -2,11 +2,13 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/storage/adapters/key-value-storage';
 import { parseStoredValue } from '@/storage/serialization';
+import { adStateSchema } from '@/utils/interstitial-cap';
 
 const STORAGE_KEY = 'preferences';
 
 // Each field has a fallback, so a value stored by another release never resets the others.
 const preferencesSchema = z.object({
+  adState: adStateSchema,
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
 });
 

@@ -4,6 +4,7 @@ import type { AgentPublic } from '@/types/api.generated';
 
 import { IdentitySection } from './IdentitySection';
 import { InstructionsSection } from './InstructionsSection';
+import { KindSection } from './KindSection';
 
 export interface AgentFormSectionProps {
   /** The agent being edited; undefined while creating one. */
@@ -14,5 +15,6 @@ export interface AgentFormSectionProps {
 export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
   // From top to bottom.
   IdentitySection,
+  KindSection,
   InstructionsSection,
 ];

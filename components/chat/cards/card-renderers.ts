@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { ImageCardView } from '@/components/images/ImageCardView';
 import type { MessagePublic } from '@/types/api.generated';
 
 import { NoteCardView } from './NoteCardView';
@@ -17,6 +18,7 @@ export interface CardProps<Kind extends CardKind = CardKind> {
 
 /** A card whose kind has no renderer is not shown, so a newer server breaks no older app. */
 export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind>> } = {
+  image: ImageCardView,
   note: NoteCardView,
   reminder: ReminderCardView,
   screen_link: ScreenLinkCardView,

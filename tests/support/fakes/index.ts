@@ -6,6 +6,7 @@ import { FakeLocale } from './locale';
 import { FakeNetwork } from './network';
 import { FakePermissions } from './permissions';
 import { FakeStorage } from './storage';
+import { createFakeVendors } from './vendors';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -17,6 +18,7 @@ export function createFakeServices(server: FakeServer) {
     serverUrl: 'https://server.test',
     httpAdapter: server.httpAdapter,
     createSocket: server.createSocket,
+    ...createFakeVendors(),
     camera: fakeCamera,
     clipboard: { copyText: jest.fn(async (_text: string) => undefined) },
     filePicker: new FakeFilePicker(),

@@ -1,0 +1,1 @@
+export { OperatorStatusScreen as default } from '@/components/settings/OperatorStatusScreen';

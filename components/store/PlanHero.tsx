@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { AgentAvatar } from '@/components/agents/AgentAvatar';
+import { spacing } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/use-app-theme';
+
+const AVATARS = [
+  { icon: '📬', size: 36 },
+  { icon: '🦉', size: 48 },
+  { icon: '🦊', size: 68 },
+  { icon: '🎨', size: 48 },
+  { icon: '🧾', size: 36 },
+];
+
+export function PlanHero({ headline, hint }: { headline: string; hint: string }): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.hero}>
+      <View aria-hidden style={styles.avatars}>
+        {AVATARS.map(({ icon, size }) => (
+          <AgentAvatar key={icon} icon={icon} size={size} />
+        ))}
+      </View>
+      <Text role="heading" variant="headlineSmall" style={styles.headline}>
+        {headline}
+      </Text>
+      <Text variant="bodyMedium" style={[styles.hint, { color: colors.onSurfaceVariant }]}>
+        {hint}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg },
+  avatars: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.md,
+  },
+  headline: { fontWeight: '700', textAlign: 'center' },
+  hint: { textAlign: 'center' },
+});
