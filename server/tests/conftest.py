@@ -11,7 +11,7 @@ from dev.mail_sink import start_mail_sink
 from dev.model_server import start_model_server
 from tests.support.databases import create_test_database
 from tests.support.fake_model import FakeModel
-from tests.support.nodes import ServerNode
+from tests.support.nodes import PRODUCTION_COMMAND, ServerNode
 from tests.support.server import RunningServer
 from tests.support.waiting import TIMEOUT_SECONDS
 
@@ -101,8 +101,8 @@ async def start_node(settings, model, http_client, tmp_path):
     """Start `deskmates serve` or `deskmates worker` as a child process, on the system clock."""
     nodes = []
 
-    async def start_node(*, is_worker=False):
-        node = ServerNode(settings, model, http_client, tmp_path)
+    async def start_node(*, is_worker=False, command=PRODUCTION_COMMAND):
+        node = ServerNode(settings, model, http_client, tmp_path, command)
         nodes.append(node)
         await (node.start_worker() if is_worker else node.start())
         return node

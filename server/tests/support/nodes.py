@@ -10,7 +10,7 @@ import httpx2
 from tests.support.server import ServerUnderTest
 from tests.support.waiting import wait_until
 
-COMMAND_PATH = Path(sys.executable).with_name("deskmates")
+PRODUCTION_COMMAND = [Path(sys.executable).with_name("deskmates")]
 
 
 def build_environment(settings):
@@ -35,9 +35,10 @@ def find_free_port():
 class ServerNode(ServerUnderTest):
     """The production command in a child process, which a test can kill."""
 
-    def __init__(self, settings, model, http_client, working_directory):
+    def __init__(self, settings, model, http_client, working_directory, command):
         super().__init__(settings, model, http_client)
         self.process = None
+        self._command = command
         self._log_path = working_directory / f"{uuid4().hex}.log"
 
     async def start(self):
@@ -62,7 +63,7 @@ class ServerNode(ServerUnderTest):
     async def _spawn_process(self, *arguments):
         with self._log_path.open("a") as log_file:
             self.process = await asyncio.create_subprocess_exec(
-                COMMAND_PATH,
+                *self._command,
                 *arguments,
                 env=os.environ | build_environment(self.settings),
                 cwd=self._log_path.parent,
