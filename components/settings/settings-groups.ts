@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import { DefaultVoiceRow } from '@/components/voice/DefaultVoiceRow';
+import { MicrophoneHintRow } from '@/components/voice/MicrophoneHintRow';
+import { ReadAloudRow } from '@/components/voice/ReadAloudRow';
 import type { TextKey } from '@/hooks/use-text';
 
 import { AccountRow } from './AccountRow';
@@ -30,6 +33,15 @@ export const SETTINGS_GROUPS: SettingsGroup[] = [
       // How the app looks and behaves.
       AppearanceRow,
       LanguageRow,
+    ],
+  },
+  {
+    titleKey: 'voice:title',
+    rows: [
+      // Dictation and spoken replies.
+      MicrophoneHintRow,
+      ReadAloudRow,
+      DefaultVoiceRow,
     ],
   },
   {

@@ -9,13 +9,16 @@ import { asyncKeyValueStorage } from '@/storage/adapters/key-value-storage';
 import { createFakeVendors } from '../fakes/vendors';
 import { previewCamera } from './services/camera';
 import { requestChoiceInDialog } from './services/dialog-choice';
+import { previewDictation } from './services/dictation';
 import { previewFilePicker } from './services/file-picker';
 import { previewFiles } from './services/files';
 import { previewImageProcessor } from './services/image-processing';
+import { previewMaps } from './services/maps';
 import { previewNetwork } from './services/network';
 import { previewPermissions } from './services/permissions';
 import { previewSecureStorage } from './services/secure-storage';
 import { getPreviewServerUrl } from './services/server-url';
+import { previewSpeech } from './services/speech';
 import { previewTextSharing } from './services/text-sharing';
 
 const serverUrl = getPreviewServerUrl();
@@ -26,14 +29,17 @@ registerApp({
   ...createFakeVendors(serverUrl, requestChoiceInDialog),
   camera: previewCamera,
   clipboard: deviceClipboard,
+  dictation: previewDictation,
   filePicker: previewFilePicker,
   files: previewFiles,
   haptics: { playImpact: () => undefined },
   imageProcessor: previewImageProcessor,
   keyValueStorage: asyncKeyValueStorage,
   locale: deviceLocale,
+  maps: previewMaps,
   network: previewNetwork,
   permissions: previewPermissions,
   secureStorage: previewSecureStorage,
+  speech: previewSpeech,
   textSharing: previewTextSharing,
 });

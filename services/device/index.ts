@@ -7,15 +7,18 @@ import { unavailableAds, type InterstitialAds, type RewardedAds } from './ads';
 import { unavailableBilling, type Billing } from './billing';
 import { deviceCamera, type CameraService } from './camera';
 import { deviceClipboard, type ClipboardService } from './clipboard';
+import { deviceDictation, type DictationService } from './dictation';
 import { deviceFilePicker, type FilePicker } from './file-picker';
 import { deviceFiles, type FileService } from './files';
 import { deviceHaptics, type HapticsService } from './haptics';
 import { deviceImageProcessor, type ImageProcessor } from './image-processing';
 import { deviceLocale, type LocaleService } from './locale';
+import { deviceMaps, type MapService } from './maps';
 import { deviceNetwork, type NetworkService } from './network';
 import { devicePermissions, type PermissionService } from './permissions';
 import { deviceSecureStorage, type SecureStorage } from './secure-storage';
 import { getServerUrl } from './server-url';
+import { deviceSpeech, type SpeechService } from './speech';
 import { deviceTextSharing, type TextSharingService } from './text-sharing';
 
 /** Everything outside the app's own code. Each entry point and each test hands in its own. */
@@ -27,6 +30,7 @@ export interface Services {
   billing: Billing;
   camera: CameraService;
   clipboard: ClipboardService;
+  dictation: DictationService;
   filePicker: FilePicker;
   files: FileService;
   haptics: HapticsService;
@@ -34,10 +38,12 @@ export interface Services {
   interstitialAds: InterstitialAds;
   keyValueStorage: KeyValueStorage;
   locale: LocaleService;
+  maps: MapService;
   network: NetworkService;
   permissions: PermissionService;
   rewardedAds: RewardedAds;
   secureStorage: SecureStorage;
+  speech: SpeechService;
   textSharing: TextSharingService;
 }
 
@@ -48,6 +54,7 @@ export function createDeviceServices(): Services {
     billing: unavailableBilling,
     camera: deviceCamera,
     clipboard: deviceClipboard,
+    dictation: deviceDictation,
     filePicker: deviceFilePicker,
     files: deviceFiles,
     haptics: deviceHaptics,
@@ -55,10 +62,12 @@ export function createDeviceServices(): Services {
     interstitialAds: unavailableAds,
     keyValueStorage: asyncKeyValueStorage,
     locale: deviceLocale,
+    maps: deviceMaps,
     network: deviceNetwork,
     permissions: devicePermissions,
     rewardedAds: unavailableAds,
     secureStorage: deviceSecureStorage,
+    speech: deviceSpeech,
     textSharing: deviceTextSharing,
   };
 }

@@ -10,6 +10,8 @@ const STORAGE_KEY = 'preferences';
 const preferencesSchema = z.object({
   adState: adStateSchema,
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  defaultVoiceId: z.string().nullable().catch(null),
+  readsRepliesAloud: z.boolean().catch(false),
 });
 
 /** Settings that belong to the device and outlive a sign-out. */

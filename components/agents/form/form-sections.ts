@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { AgentVoiceSection } from '@/components/voice/AgentVoiceSection';
 import type { AgentPublic } from '@/types/api.generated';
 
 import { IdentitySection } from './IdentitySection';
@@ -17,4 +18,5 @@ export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
   IdentitySection,
   KindSection,
   InstructionsSection,
+  AgentVoiceSection,
 ];

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ImageCardView } from '@/components/images/ImageCardView';
+import { MapCardView } from '@/components/maps/MapCardView';
 import type { MessagePublic } from '@/types/api.generated';
 
 import { NoteCardView } from './NoteCardView';
@@ -19,6 +20,7 @@ export interface CardProps<Kind extends CardKind = CardKind> {
 /** A card whose kind has no renderer is not shown, so a newer server breaks no older app. */
 export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind>> } = {
   image: ImageCardView,
+  map: MapCardView,
   note: NoteCardView,
   reminder: ReminderCardView,
   screen_link: ScreenLinkCardView,

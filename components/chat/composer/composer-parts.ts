@@ -4,9 +4,11 @@ import type { DraftEditor } from '@/hooks/chat/use-draft';
 import type { AgentPublic } from '@/types/api.generated';
 
 import { AttachButton } from './AttachButton';
+import { DictateButton } from './DictateButton';
 import { DraftAttachments } from './DraftAttachments';
 import { LengthWarning } from './LengthWarning';
 import { SendButton } from './SendButton';
+import { SpeakerToggle } from './SpeakerToggle';
 
 export interface ComposerPartProps extends DraftEditor {
   agent: AgentPublic;
@@ -19,5 +21,7 @@ export const COMPOSER_PARTS: { slot: ComposerSlot; Part: ComponentType<ComposerP
   { slot: 'header', Part: LengthWarning },
   { slot: 'header', Part: DraftAttachments },
   { slot: 'leading', Part: AttachButton },
+  { slot: 'leading', Part: SpeakerToggle },
+  { slot: 'trailing', Part: DictateButton },
   { slot: 'trailing', Part: SendButton },
 ];

@@ -19,6 +19,7 @@ from deskmates.handoffs.feature import create_handoffs_feature
 from deskmates.images.feature import create_images_feature
 from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
+from deskmates.map_links.feature import create_map_links_feature
 from deskmates.messages.router import router as messages_router
 from deskmates.messages.service import ThreadClearing
 from deskmates.model_keys.router import router as model_keys_router
@@ -72,6 +73,7 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_routines_feature(resources),
         create_push_feature(resources),
         create_notes_feature(),
+        create_map_links_feature(),
         create_documents_feature(resources),
         create_browsing_feature(resources, model_access),
         create_images_feature(resources),

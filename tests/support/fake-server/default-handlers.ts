@@ -7,7 +7,7 @@ import type { FakeServer } from '.';
 
 function storeUserMessage(
   server: FakeServer,
-  { agentId, clientMessageId, text }: MessageSendRequest,
+  { agentId, clientMessageId, text, attachmentIds = [] }: MessageSendRequest,
 ): MessagePublic {
   const duplicate = server
     .list('messages')
@@ -19,6 +19,7 @@ function storeUserMessage(
     role: 'user',
     status: 'sent',
     text,
+    attachments: attachmentIds,
     clientMessageId,
     turnId,
   });

@@ -3,10 +3,12 @@ import type { FakeServer } from '@/tests/support/fake-server';
 
 import { fakeCamera, FakeFilePicker, FakeFiles, FakeImageProcessor } from './files';
 import { FakeLocale } from './locale';
+import { FakeMaps } from './maps';
 import { FakeNetwork } from './network';
 import { FakePermissions } from './permissions';
 import { FakeStorage } from './storage';
 import { createFakeVendors } from './vendors';
+import { FakeDictation, FakeSpeech } from './voice';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -21,15 +23,18 @@ export function createFakeServices(server: FakeServer) {
     ...createFakeVendors(),
     camera: fakeCamera,
     clipboard: { copyText: jest.fn(async (_text: string) => undefined) },
+    dictation: new FakeDictation(),
     filePicker: new FakeFilePicker(),
     files: new FakeFiles(),
     haptics: { playImpact: jest.fn() },
     imageProcessor: new FakeImageProcessor(),
     keyValueStorage: new FakeStorage(),
     locale: new FakeLocale(),
+    maps: new FakeMaps(),
     network,
     permissions: new FakePermissions(),
     secureStorage: new FakeStorage(),
+    speech: new FakeSpeech(),
     textSharing: { shareText: jest.fn(async (_text: string) => undefined) },
   } satisfies Services;
 }

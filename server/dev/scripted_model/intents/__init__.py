@@ -2,6 +2,7 @@
 
 from dev.scripted_model.intents.browsing import BROWSING_INTENTS
 from dev.scripted_model.intents.maintenance import MAINTENANCE_INTENTS
+from dev.scripted_model.intents.map_links import MAP_INTENTS
 from dev.scripted_model.intents.records import RECORD_INTENTS
 from dev.scripted_model.intents.routines import ROUTINE_INTENTS
 from dev.scripted_model.intents.runtime import RUNTIME_INTENTS
@@ -11,5 +12,6 @@ INTENTS = [
     *MAINTENANCE_INTENTS,
     *RUNTIME_INTENTS,
     *ROUTINE_INTENTS,
+    *MAP_INTENTS,
     *RECORD_INTENTS,
 ]

@@ -1,0 +1,5 @@
+import en from '../en/voice.json';
+import es from '../es/voice.json';
+import zh from '../zh/voice.json';
+
+export const voice = { en, es, zh };
