@@ -7,6 +7,7 @@ from pydantic import (
     AfterValidator,
     BeforeValidator,
     Field,
+    FilePath,
     IPvAnyNetwork,
     SecretStr,
     ValidationError,
@@ -103,6 +104,28 @@ class Settings(BaseSettings):
     browser_sandbox_enabled: bool = True
     max_browser_count: int = Field(default=2, ge=1)
 
+    google_client_id: str | None = None
+    google_client_secret: SecretStr | None = None
+    microsoft_client_id: str | None = None
+    microsoft_client_secret: SecretStr | None = None
+    notion_client_id: str | None = None
+    notion_client_secret: SecretStr | None = None
+    slack_client_id: str | None = None
+    slack_client_secret: SecretStr | None = None
+    slack_signing_secret: SecretStr | None = None
+    discord_client_id: str | None = None
+    discord_client_secret: SecretStr | None = None
+    discord_bot_token: SecretStr | None = None
+    github_client_id: str | None = None
+    github_client_secret: SecretStr | None = None
+    jira_client_id: str | None = None
+    jira_client_secret: SecretStr | None = None
+    trello_api_key: SecretStr | None = None
+    whatsapp_api_version: str = Field(default="v23.0", pattern=r"^v\d+\.\d+$")
+    webhook_url: HttpUrl | None = None
+    mail_ca_file: FilePath | None = None
+    integration_url_overrides: dict[str, HttpUrl] = {}
+
     @model_validator(mode="after")
     def validate_model_settings(self) -> Self:
         if self.llm_provider == "openai_compatible" and self.llm_api_key and not self.llm_base_url:
@@ -112,6 +135,12 @@ class Settings(BaseSettings):
         if (self.llm_api_key or self.llm_base_url) and not self.llm_model:
             raise ValueError("DESKMATES_LLM_MODEL is required when a model key or base URL is set")
         return self
+
+    @property
+    def webhook_base_url(self) -> str | None:
+        """Providers deliver only over HTTPS, so a `public_url` without it cannot be the default."""
+        url = self.webhook_url or (self.public_url if self.public_url.startswith("https://") else None)
+        return url and url.rstrip("/")
 
     def build_public_url(self, path: str) -> str:
         return self.public_url.rstrip("/") + path
