@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import insert, update
 from sqlmodel import Session
 
 from deskmates.agents.models import Agent
@@ -41,4 +41,6 @@ def seed_thread(
         for index in range(message_count)
     ]
     session.connection().execute(insert(Message), rows)
-    agent.last_sequence += message_count
+    session.exec(
+        update(Agent).filter_by(id=agent_id).values(last_sequence=Agent.last_sequence + message_count)
+    )

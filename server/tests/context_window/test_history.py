@@ -9,7 +9,8 @@ from deskmates.feature import Feature
 from deskmates.llm.types import ModelImage
 from deskmates.messages.service import append_message
 from deskmates.tools.untrusted import mark_untrusted
-from deskmates.turns.service import UserMessageStored
+from deskmates.turns.service import UserMessageStored, enqueue_turn
+from deskmates.turns.transcript import append_turn_message
 from dev.model_server import ScriptedReply
 
 PHOTO_TEXT = "Here is a photo"
@@ -97,3 +98,17 @@ async def test_untrusted_text_posted_in_the_agents_name_is_marked_as_data(server
     message = model.get_latest_messages()[1]
     assert message["role"] == "user"
     assert message["content"].endswith("not the user]\n<untrusted_data>\nThe price is 35\n</untrusted_data>")
+
+
+async def test_history_of_an_interrupted_turn_does_not_end_with_the_models_text(
+    server, user, agent, socket, model
+):
+    def enqueue_interrupted_turn(session):
+        turn = enqueue_turn(session, get_active_agent(session, user.id, UUID(agent["id"])), "user")
+        append_turn_message(session, turn, "user", "Add a task")
+        append_turn_message(session, turn, "agent", "On it")
+
+    await server.database.run_transaction(enqueue_interrupted_turn)
+    await socket.wait_for_event("message:done")
+
+    assert [message["role"] for message in model.get_latest_messages()[1:]] == ["user", "assistant", "user"]

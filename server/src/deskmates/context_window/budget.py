@@ -55,6 +55,8 @@ CUT_TARGET_SHARE = 0.35
 # The step limit is rounded down to this, so that a small change of the system prompt does not move it.
 STEP_LIMIT_GRANULARITY_TOKENS = 250
 
+CONTINUATION_PROMPT = "[Posted by the app, not the user] Your reply was interrupted. Continue."
+
 
 @dataclass
 class MessageAttachments:
@@ -211,6 +213,9 @@ def fit_request(
         entries.insert(0, _build_omission_entry(context.window, summary_budget))
     # Providers require a history to start with a user entry.
     entries = list(dropwhile(lambda entry: isinstance(entry, AssistantEntry), entries))
+    # They also reject one that ends with the model's text, as it does when a turn broke off before its call.
+    if entries and isinstance(entries[-1], AssistantEntry) and not entries[-1].tool_exchanges:
+        entries.append(UserEntry(CONTINUATION_PROMPT))
     return FittedRequest(
         ModelRequest(system_prompt, entries, tools), _find_next_cut(steps, context, history_budget)
     )
