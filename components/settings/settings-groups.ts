@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import { ModelKeyRow } from '@/components/model-key/ModelKeyRow';
+import { UsageRow } from '@/components/usage/UsageRow';
 import { DefaultVoiceRow } from '@/components/voice/DefaultVoiceRow';
 import { MicrophoneHintRow } from '@/components/voice/MicrophoneHintRow';
 import { ReadAloudRow } from '@/components/voice/ReadAloudRow';
@@ -25,6 +27,14 @@ export const SETTINGS_GROUPS: SettingsGroup[] = [
       // Identity and credentials.
       AccountRow,
       PasswordRow,
+    ],
+  },
+  {
+    titleKey: 'models:group',
+    rows: [
+      // What agents run on, and how much they use.
+      ModelKeyRow,
+      UsageRow,
     ],
   },
   {

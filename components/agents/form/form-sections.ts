@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { TokenLimitSection } from '@/components/usage/TokenLimitSection';
 import { AgentVoiceSection } from '@/components/voice/AgentVoiceSection';
 import type { AgentPublic } from '@/types/api.generated';
 
@@ -19,4 +20,5 @@ export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
   KindSection,
   InstructionsSection,
   AgentVoiceSection,
+  TokenLimitSection,
 ];

@@ -1,0 +1,1 @@
+export { ModelKeyScreen as default } from '@/components/model-key/ModelKeyScreen';
