@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,10 +10,21 @@ import type { AgentPublic } from '@/types/api.generated';
 
 /** Replaces the composer of an agent that is archived or over the plan's limit. */
 export function ReadOnlyNotice({ agent }: { agent: AgentPublic }): ReactElement {
-  const { t } = useTranslation(['chat', 'agents']);
+  const { t } = useTranslation(['chat', 'agents', 'store']);
   const { restoreAgent } = useAgentActions(agent);
-  if (!agent.archived)
-    return <Banner icon="lock-outline" text={t('readOnly.overLimit')} style={styles.notice} />;
+  if (!agent.archived) {
+    return (
+      <Banner
+        icon="lock-outline"
+        text={t('readOnly.overLimit')}
+        action={{
+          label: t('store:plans.upgrade'),
+          onPress: () => router.navigate('/store?tab=plans'),
+        }}
+        style={styles.notice}
+      />
+    );
+  }
   return (
     <Banner
       icon="archive-outline"

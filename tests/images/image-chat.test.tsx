@@ -54,6 +54,7 @@ test('creates an image agent from the form', async () => {
 
   await enterText('Name', 'Iris');
   await press(/^Image agent/, 'radio');
+  expect(screen.getByText(/added to every image description/)).toBeOnTheScreen();
   await press('Create agent');
 
   expect(await screen.findByLabelText('Image description')).toBeOnTheScreen();

@@ -2,9 +2,9 @@ import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { RadioCard } from '@/components/common/RadioCard';
-import { Section } from '@/components/common/Section';
 import { spacing, tints } from '@/constants/theme';
 import type { AgentFormValues } from '@/utils/agent-form';
 
@@ -23,22 +23,23 @@ export function KindSection({ agent }: AgentFormSectionProps): ReactElement | nu
   if (agent) return null;
 
   return (
-    <Section title={t('kind.title')}>
-      <View role="radiogroup" aria-label={t('kind.title')} style={styles.options}>
-        {KIND_OPTIONS.map(({ kind, icon, tint }) => (
-          <RadioCard
-            key={kind}
-            icon={icon}
-            tint={tint}
-            title={t(`agents:kinds.${kind}`)}
-            description={t(`kind.${kind}`)}
-            isSelected={kind === selectedKind}
-            onSelect={() => void setKind(kind)}
-          />
-        ))}
-      </View>
-    </Section>
+    <View role="radiogroup" aria-label={t('kind.title')} style={styles.options}>
+      <Text variant="labelLarge" style={styles.label}>
+        {t('kind.title')}
+      </Text>
+      {KIND_OPTIONS.map(({ kind, icon, tint }) => (
+        <RadioCard
+          key={kind}
+          icon={icon}
+          tint={tint}
+          title={t(`agents:kinds.${kind}`)}
+          description={t(`kind.${kind}`)}
+          isSelected={kind === selectedKind}
+          onSelect={() => void setKind(kind)}
+        />
+      ))}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: spacing.sm } });
+const styles = StyleSheet.create({ options: { gap: spacing.sm }, label: { fontWeight: '600' } });
