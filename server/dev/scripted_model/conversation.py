@@ -12,13 +12,13 @@ from dev.model_server import ScriptedReply
 HEADER_PATTERN = re.compile(
     r"\[\w+ (?P<local_time>\d{4}-\d\d-\d\dT\d\d:\d\d)[^\]]*\]\n(?:\[The user's agent .*\]\n)?"
 )
-TRAILER_PATTERN = re.compile(r"\n\[It is now [^\]]*\]$")
+TRAILER_PATTERN = re.compile(r"\n\[It is now [^\]]*\]$|\n\[(?:Attached|An attached) file.*", re.DOTALL)
 
 
 @dataclass(frozen=True)
 class Conversation:
     body: dict[str, Any]
-    # The latest user message, without its header.
+    # The latest user message, without its header and the description of its files.
     text: str
     local_time: datetime
     # The results of the tool calls since that message, decoded where they are JSON.

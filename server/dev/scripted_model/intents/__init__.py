@@ -1,6 +1,7 @@
 """The requests that the scripted model understands. The first match wins."""
 
 from dev.scripted_model.intents.browsing import BROWSING_INTENTS
+from dev.scripted_model.intents.documents import DOCUMENT_INTENTS
 from dev.scripted_model.intents.maintenance import MAINTENANCE_INTENTS
 from dev.scripted_model.intents.map_links import MAP_INTENTS
 from dev.scripted_model.intents.records import RECORD_INTENTS
@@ -10,6 +11,7 @@ from dev.scripted_model.intents.runtime import RUNTIME_INTENTS
 INTENTS = [
     *BROWSING_INTENTS,
     *MAINTENANCE_INTENTS,
+    *DOCUMENT_INTENTS,
     *RUNTIME_INTENTS,
     *ROUTINE_INTENTS,
     *MAP_INTENTS,

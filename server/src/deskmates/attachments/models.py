@@ -27,11 +27,17 @@ class Attachment(SyncedRecord, table=True):
     first_version_id: UUID = Field(index=True)
     previous_version_id: UUID | None = None
     version: int = 1
+    # The attachment or message of which this is the PDF.
+    exported_from_id: UUID | None = Field(default=None, index=True)
 
     storage_key: str
     # Derived from the content on first use: the extracted text, and a reduced JPEG of an image.
     text_storage_key: str | None = None
     preview_storage_key: str | None = None
+    text_excerpt: str | None = None
+    text_length: int | None = None
+    # Why the latest extraction failed.
+    text_error: str | None = None
 
 
 class StoredFile(SQLModel, table=True):

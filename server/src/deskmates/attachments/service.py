@@ -37,11 +37,15 @@ class PreparedFile:
     properties: FileProperties
 
 
-async def prepare_file(resources: Resources, content: bytes, file_name: str) -> PreparedFile:
-    """Validate and store `content`. It is deleted after an hour unless `create_attachment` commits."""
+async def validate_content(resources: Resources, content: bytes) -> FileProperties:
     if len(content) > MAX_FILE_BYTES:
         raise FileTooLargeError
-    properties = await resources.processes.run_function(INSPECTION_LIMITS, inspect_file, content)
+    return await resources.processes.run_function(INSPECTION_LIMITS, inspect_file, content)
+
+
+async def prepare_file(resources: Resources, content: bytes, file_name: str) -> PreparedFile:
+    """Validate and store `content`. It is deleted after an hour unless `create_attachment` commits."""
+    properties = await validate_content(resources, content)
     storage_key = await write_stored_file(resources, content)
     return PreparedFile(
         normalize_file_name(file_name, properties.mime), len(content), storage_key, properties

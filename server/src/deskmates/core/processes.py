@@ -25,6 +25,8 @@ ResultT = TypeVar("ResultT")
 WORKER_COMMAND = (sys.executable, "-P", "-c", "from deskmates.core.worker import run_request; run_request()")
 # The server's other variables hold secrets.
 INHERITED_VARIABLE_NAMES = ("PATH", "PYTHONPATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX", "FONTCONFIG_PATH")
+# Native libraries abort when an allocation fails.
+LIMIT_SIGNALS = (signal.SIGABRT, signal.SIGKILL, signal.SIGXCPU, signal.SIGXFSZ)
 MAX_LOGGED_OUTPUT_LENGTH = 2_000
 
 logger = structlog.get_logger()
@@ -73,7 +75,8 @@ async def _run_worker(request: bytes, limits: ProcessLimits, working_directory: 
     if process.returncode != 0:
         output = error_output[-MAX_LOGGED_OUTPUT_LENGTH:].decode(errors="replace")
         logger.error("worker_failed", exit_code=process.returncode, output=output)
-        raise ProcessError(WorkerError(f"Processing the file ended with exit_code={process.returncode}"))
+        error_type = ResourceLimitError if -(process.returncode or 0) in LIMIT_SIGNALS else WorkerError
+        raise ProcessError(error_type(f"Processing the file ended with exit_code={process.returncode}"))
     return await asyncio.to_thread(Path(working_directory, RESULT_FILE_NAME).read_bytes)
 
 

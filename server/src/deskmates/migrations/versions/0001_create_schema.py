@@ -98,13 +98,20 @@ def upgrade() -> None:
         sa.Column("first_version_id", sa.Uuid(), nullable=False),
         sa.Column("previous_version_id", sa.Uuid(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("exported_from_id", sa.Uuid(), nullable=True),
         sa.Column("storage_key", sa.String(), nullable=False),
         sa.Column("text_storage_key", sa.String(), nullable=True),
         sa.Column("preview_storage_key", sa.String(), nullable=True),
+        sa.Column("text_excerpt", sa.String(), nullable=True),
+        sa.Column("text_length", sa.Integer(), nullable=True),
+        sa.Column("text_error", sa.String(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_attachments_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_exported_from_id"), "attachments", ["exported_from_id"], unique=False
     )
     op.create_index(
         op.f("ix_attachments_first_version_id"), "attachments", ["first_version_id"], unique=False

@@ -1,0 +1,1 @@
+"""Access to Office packages and to LibreOffice. Runs in child processes."""

@@ -1,0 +1,1 @@
+"""Text extraction for each file type. Runs in child processes."""

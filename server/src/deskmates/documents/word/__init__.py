@@ -1,0 +1,1 @@
+"""Creation and editing of DOCX files. Runs in child processes."""
