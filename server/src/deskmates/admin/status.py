@@ -1,5 +1,6 @@
 """The read-only operator status: which parts of the server are set up."""
 
+import shutil
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Literal
@@ -8,9 +9,11 @@ from fastapi import APIRouter, Depends, Request
 from pydantic import Field
 
 from deskmates.billing.reward_callbacks import are_rewards_available
+from deskmates.browsing.browser.chromium import find_browser_error
 from deskmates.core.resources import ResourcesDependency
 from deskmates.core.schemas import ApiModel
 from deskmates.core.settings import Settings
+from deskmates.llm.configs import build_server_config
 from deskmates.users.sessions import get_current_user_id
 
 StatusGroup = Literal["models", "tools", "store", "delivery"]
@@ -47,7 +50,7 @@ STATUS_CHECKS = [
     StatusCheck(
         "text_model",
         "models",
-        lambda settings: bool(settings.llm_api_key or settings.llm_base_url),
+        lambda settings: build_server_config(settings) is not None,
         lambda settings: [settings.llm_model],
     ),
     StatusCheck(
@@ -55,6 +58,15 @@ STATUS_CHECKS = [
         "models",
         lambda settings: settings.image_api_key is not None,
         lambda settings: [settings.image_model],
+    ),
+    StatusCheck("ocr", "tools", lambda settings: shutil.which(settings.tesseract_path) is not None),
+    StatusCheck("pdf_export", "tools", lambda settings: shutil.which(settings.libreoffice_path) is not None),
+    StatusCheck("browser", "tools", lambda settings: find_browser_error(settings) is None),
+    StatusCheck(
+        "browsing_allowlist",
+        "tools",
+        lambda settings: bool(settings.browsing_allowlist),
+        lambda settings: settings.browsing_allowlist,
     ),
     StatusCheck("purchases", "store", lambda settings: settings.receipt_public_key is not None),
     StatusCheck("rewards", "store", are_rewards_available),
