@@ -53,7 +53,12 @@ class MonitorClient:
         return [card for message in messages for card in message["cards"] if card["kind"] == kind]
 
     async def list_updates(self):
-        return [(card["before"], card["after"]) for card in await self.list_cards("monitor_update")]
+        """List the last line of each update."""
+        return [
+            message["text"].splitlines()[-1].strip("*")
+            for message in await self.user.list_messages(self.agent)
+            if message["role"] == "agent" and [card["kind"] for card in message["cards"]] == ["monitor"]
+        ]
 
 
 @pytest.fixture
@@ -80,7 +85,7 @@ async def test_fault_25_an_error_and_a_footer_clock_are_not_changes(monitor, mod
 
     await monitor.run_next_check("Price: $35<footer>13:00:20</footer>")
 
-    assert await monitor.list_updates() == [("$40", "$35")]
+    assert await monitor.list_updates() == ["$40 → $35"]
     assert await monitor.list_cards("browsing_failure") == []
     [notification] = await list_rows(server, select(Notification).filter_by(kind="monitor"))
     assert "$40 → $35" in notification.body
@@ -99,7 +104,7 @@ async def test_a_met_condition_is_reported_again_only_for_a_new_value(monitor):
     await monitor.run_next_check("Price: $30")
     await monitor.run_next_check("Price: $50")
 
-    assert await monitor.list_updates() == [(None, "$35"), ("$35", "$30")]
+    assert await monitor.list_updates() == ["The price is now $35.", "$35 → $30"]
 
 
 async def test_page_text_is_marked_and_its_model_has_no_tools(monitor, model, socket, agent):
@@ -123,8 +128,7 @@ async def test_a_check_interrupted_by_a_restart_runs_again(monitor, server, site
 
     await server.restart()
 
-    await monitor.wait_for_check(job["startedAt"])
-    assert await monitor.list_updates() == [("$40", "$35")]
+    assert await wait_until(monitor.list_updates) == ["$40 → $35"]
 
 
 async def test_errors_back_off_and_a_lasting_failure_is_reported_once(monitor):
@@ -158,7 +162,18 @@ async def test_a_change_is_evaluated_again_after_unusable_replies(monitor, model
 
     await monitor.run_next_check("Price: $35")
 
-    assert await monitor.list_updates() == [("$40", "$35")]
+    assert await monitor.list_updates() == ["$40 → $35"]
+
+
+async def test_the_daily_token_limit_pauses_checks_without_losing_a_change(monitor, user, agent, server):
+    await monitor.run_first_check("Price: $40")
+    assert (await user.patch(f"/agents/{agent['id']}", {"dailyTokenLimit": 1_000})).is_success
+
+    job = await monitor.run_next_check("Price: $35")
+    assert (job["summary"], get_delay_minutes(job)) == ("Paused until the daily limit resets", 15)
+
+    await server.advance_time(days=1)
+    assert await wait_until(monitor.list_updates) == ["$40 → $35"]
 
 
 async def test_a_value_far_down_a_long_page_is_found(monitor):
@@ -167,7 +182,7 @@ async def test_a_value_far_down_a_long_page_is_found(monitor):
 
     await monitor.run_next_check(f"{filler}Price: $35")
 
-    assert await monitor.list_updates() == [("$40", "$35")]
+    assert await monitor.list_updates() == ["$40 → $35"]
 
 
 async def test_a_value_that_a_script_adds_is_monitored_through_the_browser(monitor):
@@ -176,7 +191,7 @@ async def test_a_value_that_a_script_adds_is_monitored_through_the_browser(monit
 
     await monitor.run_next_check(page % 35)
 
-    assert await monitor.list_updates() == [("$40", "$35")]
+    assert await monitor.list_updates() == ["$40 → $35"]
 
 
 async def test_removing_the_site_from_the_allowlist_ends_the_monitor(monitor, settings, site):

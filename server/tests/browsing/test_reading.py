@@ -1,6 +1,7 @@
 import asyncio
 import gzip
 import json
+from dataclasses import replace
 
 import pytest
 from aiohttp import web
@@ -132,6 +133,21 @@ async def test_an_unreadable_page_gives_its_reason(user, agent, site, page, expe
     message = await user.run_tool(agent, "read_page", url=site.url)
 
     assert message["error"]["code"] == expected_code
+
+
+async def test_a_page_with_many_tags_is_read(read_text, site):
+    site.pages["/"] = "<i></i>" * fetching.MAX_THREAD_TAG_COUNT + "Kettle"
+
+    assert await read_text() == "Kettle"
+
+
+async def test_parsing_of_endlessly_nested_markup_is_stopped(user, agent, site, monkeypatch):
+    monkeypatch.setattr(fetching, "PARSER_LIMITS", replace(fetching.PARSER_LIMITS, timeout_seconds=1))
+    site.pages["/"] = "<div>" * 500_000
+
+    message = await user.run_tool(agent, "read_page", url=site.url)
+
+    assert message["error"]["code"] == "page_too_large"
 
 
 async def test_a_slow_page_times_out(user, agent, site, monkeypatch):

@@ -8,6 +8,7 @@ from dev.sample_shop import DEVELOPMENT_SHOP
 from dev.scripted_model.conversation import Conversation, Intent
 
 SITE = r"(?P<site>https?://[^\s,]+|sample shop|(?<![\w@.-])[\w.-]+\.(?:com|org|net|test)\b[^\s,]*)"
+REMOVED_LINE_PATTERN = re.compile(r"^-\S.*", re.MULTILINE)
 QUOTED_LINE_COUNT = 6
 
 
@@ -52,7 +53,8 @@ def browse_site(match: re.Match[str], conversation: Conversation) -> ScriptedRep
 
 
 def evaluate_price(match: re.Match[str], _conversation: Conversation) -> ScriptedReply:
-    price = re.search(r"[$€£](\d+(?:\.\d+)?)", match["page"])
+    current_text = REMOVED_LINE_PATTERN.sub("", match["page"])
+    price = re.search(r"[$€£](\d+(?:\.\d+)?)", current_text)
     if price is None:
         return ScriptedReply(json.dumps({"value": None, "condition_met": False}))
     limit = re.search(r"\d+(?:\.\d+)?", match["condition"])
@@ -90,7 +92,7 @@ BROWSING_INTENTS = [
     Intent(
         "",
         r"^Monitored condition: (?P<condition>[^\n]*).*?Previous value: (?P<previous>[^\n]*)"
-        r"(?:.*?\nPage:)?(?P<page>.*)",
+        r"(?P<page>.*)",
         evaluate_price,
     ),
     Intent("", r"^Browsing goal: (?P<goal>[^\n]*)", operate_browser),

@@ -1,8 +1,6 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
-
 from deskmates.tools.cards import Card
 
 
@@ -18,14 +16,6 @@ class MonitorCard(Card):
     url: str
     condition: str
     interval_minutes: int
-
-
-class MonitorUpdateCard(Card):
-    kind: Literal["monitor_update"] = "monitor_update"
-    job_id: UUID
-    url: str
-    before: str | None = Field(description="Null if no other value was seen earlier.")
-    after: str | None = Field(description="Null if the page no longer shows the value.")
 
 
 class BrowseCard(Card):

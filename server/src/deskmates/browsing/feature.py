@@ -19,13 +19,15 @@ MAX_CHECK_INTERRUPTION_COUNT = 10
 
 
 def create_browsing_feature(resources: Resources, model_access: ModelAccess) -> Feature:
-    reader = PageReader(resources.settings)
+    # Each reader runs one browser at a time. With two, a chat never waits behind the monitors.
+    chat_reader = PageReader(resources)
+    monitor_reader = PageReader(resources)
     return Feature(
-        tools=create_browsing_tools(resources, reader),
+        tools=create_browsing_tools(resources, chat_reader),
         job_handlers=[
             JobHandler(
                 job_type="monitor",
-                run=MonitorChecker(reader, model_access).run_check,
+                run=MonitorChecker(monitor_reader, model_access).run_check,
                 max_concurrency=MAX_CONCURRENT_CHECK_COUNT,
                 max_interruption_count=MAX_CHECK_INTERRUPTION_COUNT,
             ),
@@ -37,5 +39,5 @@ def create_browsing_feature(resources: Resources, model_access: ModelAccess) -> 
             ),
         ],
         hooks=[Hook(JobEnded, close_monitor), Hook(JobEnded, report_browse_failure)],
-        lifespans=[partial(aclosing, reader)],
+        lifespans=[partial(aclosing, chat_reader), partial(aclosing, monitor_reader)],
     )

@@ -3,7 +3,8 @@
 import asyncio
 import re
 import socket
-from functools import cached_property
+from collections.abc import Callable
+from functools import cached_property, partial
 
 import aiohttp
 from aiohttp.abc import AbstractResolver, ResolveResult
@@ -18,10 +19,14 @@ from deskmates.browsing.errors import (
 )
 from deskmates.browsing.pages import MAX_PAGE_BYTES, PAGE_TIMEOUT_SECONDS, PageContent, parse_page
 from deskmates.browsing.sites import check_url, parse_allowed_url, resolve_site
+from deskmates.core.processes import ProcessError, ProcessLimits
+from deskmates.core.resources import Resources
 from deskmates.core.settings import Settings
 
 REQUEST_HEADERS = {"User-Agent": "Mozilla/5.0 (compatible; Deskmates)", "Accept": "text/html,*/*;q=0.8"}
 HTML_CONTENT_TYPES = ("text/html", "application/xhtml+xml")
+MAX_THREAD_TAG_COUNT = 10_000
+PARSER_LIMITS = ProcessLimits(timeout_seconds=PAGE_TIMEOUT_SECONDS, memory_bytes=2**30, max_concurrency=2)
 
 _TEXT_CONTENT_TYPE_PATTERN = re.compile(r"text/.+|application/(.+\+)?(json|xml)")
 
@@ -61,21 +66,10 @@ async def _read_body(response: aiohttp.ClientResponse) -> bytes:
     return bytes(body)
 
 
-def _parse_body(response: aiohttp.ClientResponse, body: bytes, include_links: bool) -> PageContent:
-    url = str(response.url)
-    try:
-        text = body.decode(response.charset or "utf-8", "replace")
-    except LookupError:
-        raise PageUnsupportedError("The Content-Type header names an unknown charset") from None
-    if response.content_type in HTML_CONTENT_TYPES:
-        return parse_page(url, text if response.charset else body, include_links=include_links)
-    # PostgreSQL cannot store NUL.
-    return PageContent(url=url, text=text.replace("\x00", ""))
-
-
 class PageFetcher:
-    def __init__(self, settings: Settings) -> None:
-        self._settings = settings
+    def __init__(self, resources: Resources) -> None:
+        self._settings = resources.settings
+        self._processes = resources.processes
 
     @cached_property
     def _http_session(self) -> aiohttp.ClientSession:
@@ -101,7 +95,25 @@ class PageFetcher:
         except aiohttp.ClientError as error:
             # The exception's text is left out, since it can quote the site.
             raise PageUnavailableError(f"The request failed with {type(error).__name__}") from None
-        return await asyncio.to_thread(_parse_body, response, body, include_links)
+        try:
+            text = body.decode(response.charset or "utf-8", "replace")
+        except LookupError:
+            raise PageUnsupportedError("The Content-Type header names an unknown charset") from None
+        if response.content_type in HTML_CONTENT_TYPES:
+            html = text if response.charset else body
+            parse_html = partial(parse_page, str(response.url), html, include_links=include_links)
+            return await self._run_parser(parse_html, tag_count=body.count(b"<"))
+        # PostgreSQL cannot store NUL.
+        return PageContent(url=str(response.url), text=text.replace("\x00", ""))
+
+    async def _run_parser(self, parse_html: Callable[[], PageContent], *, tag_count: int) -> PageContent:
+        """Parsing time is quadratic in the nesting depth, and only a process can be stopped."""
+        if tag_count <= MAX_THREAD_TAG_COUNT:
+            return await asyncio.to_thread(parse_html)
+        try:
+            return await self._processes.run_function(PARSER_LIMITS, parse_html)
+        except ProcessError:
+            raise PageTooLargeError(f"The page cannot be parsed within {PARSER_LIMITS}") from None
 
     async def _check_request(
         self, request: aiohttp.ClientRequest, handler: aiohttp.ClientHandlerType

@@ -1,5 +1,6 @@
 """The text of a page, however it was loaded."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from urllib.parse import urljoin
 
@@ -36,9 +37,12 @@ def parse_page(url: str, html: str | bytes, *, include_links: bool) -> PageConte
 
     document = LexborHTMLParser(html, encoding=True)
     title = document.css_first("head > title")
-    base = document.css_first("base[href]")
-    base_url = urljoin(url, base.attributes["href"]) if base else url
-    footer_html = "".join(footer.html or "" for footer in document.css(_FOOTER_SELECTOR))
+    base_url = url
+    if base := document.css_first("base[href]"):
+        with suppress(ValueError):
+            base_url = urljoin(url, base.attributes["href"])
+    footer = document.css_first(_FOOTER_SELECTOR)
+    footer_html = (footer.html if footer else None) or ""
     return PageContent(
         url=url,
         text=convert_html_to_text(

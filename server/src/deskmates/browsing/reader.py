@@ -7,13 +7,13 @@ from deskmates.browsing.browser.session import open_browser_session
 from deskmates.browsing.fetching import PageFetcher
 from deskmates.browsing.pages import PageContent
 from deskmates.browsing.sites import check_url
-from deskmates.core.settings import Settings
+from deskmates.core.resources import Resources
 
 
 class PageReader:
-    def __init__(self, settings: Settings) -> None:
-        self._settings = settings
-        self._fetcher = PageFetcher(settings)
+    def __init__(self, resources: Resources) -> None:
+        self._settings = resources.settings
+        self._fetcher = PageFetcher(resources)
         self._browser_lock = asyncio.Lock()
 
     async def aclose(self) -> None:

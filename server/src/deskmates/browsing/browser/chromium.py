@@ -12,6 +12,7 @@ import structlog
 
 from deskmates.browsing.browser.proxy import AllowlistProxy
 from deskmates.browsing.errors import BrowserSandboxError, BrowserUnavailableError
+from deskmates.core.background import defer_cancellation
 from deskmates.core.settings import Settings
 
 if TYPE_CHECKING:
@@ -97,4 +98,4 @@ async def open_browser_context(settings: Settings, proxy: AllowlistProxy) -> Asy
     try:
         yield await asyncio.shield(launch_task)
     finally:
-        await asyncio.shield(close_browser())
+        await defer_cancellation(close_browser())

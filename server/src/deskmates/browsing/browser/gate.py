@@ -101,7 +101,7 @@ class SubmissionGate:
             self._rejected_endpoints.add(endpoint)
             self._add_notice(f"Not sent: the user rejected the submission to {submission.url}.")
             return False
-        self._unapproved_texts -= set(filter(submission.contains_text, self._unapproved_texts))
+        self._unapproved_texts -= {text for text in self._unapproved_texts if submission.contains_text(text)}
         self._add_notice(f"Sent: the user approved the submission to {submission.url}.")
         return True
 

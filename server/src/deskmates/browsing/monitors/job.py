@@ -20,12 +20,13 @@ from deskmates.core.errors import convert_exception
 from deskmates.core.localization import Language
 from deskmates.jobs.models import Job
 from deskmates.turns.model_access import ModelAccess
+from deskmates.usage.budgets import AgentBudgetReachedError
+from deskmates.usage.service import QuotaExceededError
 from deskmates.users.attempts import Attempt
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
 MAX_TEXT_LENGTH = 200_000
-BUDGET_ERROR_CODES = ("agent_budget_reached", "model_quota_exceeded")
 
 
 def _load_monitor(session: DatabaseSession, job: Job) -> tuple[Monitor, Language]:
@@ -43,12 +44,10 @@ class MonitorChecker:
         monitor, language = await attempt.run_query(_load_monitor)
         try:
             observation = await self._observe_page(attempt.record, monitor, language)
+        except (AgentBudgetReachedError, QuotaExceededError):
+            await attempt.run_transaction(record_budget_pause)
         except Exception as exception:
-            error = convert_exception(exception)
-            if error.code in BUDGET_ERROR_CODES:
-                await attempt.run_transaction(record_budget_pause)
-            else:
-                await attempt.run_transaction(record_failure, error)
+            await attempt.run_transaction(record_failure, convert_exception(exception))
         else:
             await attempt.run_transaction(record_success, observation)
 

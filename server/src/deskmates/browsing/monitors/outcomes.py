@@ -5,7 +5,7 @@ from datetime import timedelta
 
 from sqlmodel import col, delete
 
-from deskmates.browsing.cards import MonitorUpdateCard
+from deskmates.browsing.cards import MonitorCard
 from deskmates.browsing.errors import BrowsingError, PageUnavailableError
 from deskmates.browsing.models import Monitor
 from deskmates.browsing.monitors.evaluation import Verdict
@@ -66,18 +66,19 @@ def _schedule_next_check(
     schedule_job(session, job, session.current_time + delay)
 
 
-def _post_update(session: DatabaseSession, job: Job, before: str | None, verdict: Verdict) -> None:
-    paragraphs = [verdict.summary or format_job_text(session, job, UPDATE_TEXT)]
-    if before and verdict.value:
-        paragraphs.append(f"{before} → {verdict.value}")
-    card = MonitorUpdateCard(job_id=job.id, url=job.input["url"], before=before, after=verdict.value)
-    post_report(session, job, "\n\n".join(paragraphs), cards=[card])
+def _post_update(session: DatabaseSession, job: Job, previous_value: str | None, verdict: Verdict) -> None:
+    text = verdict.summary or format_job_text(session, job, UPDATE_TEXT)
+    if previous_value and previous_value != verdict.value:
+        text += f"\n\n**{previous_value} → {verdict.value or '—'}**"
+    elif verdict.value and verdict.value not in text:
+        text += f"\n\n**{verdict.value}**"
+    post_report(session, job, text, cards=[MonitorCard(job_id=job.id, **job.input)])
 
 
 def _apply_verdict(session: DatabaseSession, job: Job, monitor: Monitor, verdict: Verdict) -> None:
     has_new_value = verdict.has_changed and verdict.value != monitor.value
     if verdict.condition_met and (has_new_value or not monitor.is_condition_met):
-        _post_update(session, job, monitor.value if verdict.value != monitor.value else None, verdict)
+        _post_update(session, job, monitor.value, verdict)
     if verdict.is_conclusive():
         monitor.value = verdict.value
         monitor.is_condition_met = verdict.condition_met
