@@ -102,7 +102,7 @@ class Settings(BaseSettings):
     private_host_allowlist: HostPatternList = []
     chromium_path: str | None = None
     browser_sandbox_enabled: bool = True
-    max_browser_count: int = Field(default=2, ge=1)
+    max_browser_count: int = Field(default=4, ge=1)
 
     google_client_id: str | None = None
     google_client_secret: SecretStr | None = None
