@@ -9,6 +9,7 @@ export const COLLECTION_NAMES = [
   'jobs',
   'notes',
   'reminders',
+  'routines',
   'tasks',
 ] as const satisfies readonly (keyof SyncPage)[];
 

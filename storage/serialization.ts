@@ -10,18 +10,29 @@ export function parseStoredValue<Value>(json: string | null, schema: ZodType<Val
   }
 }
 
-/** Splits `items`, in order, into chunks whose JSON exceeds `maxLength` only for a single item. */
-export function splitIntoChunks<Item>(items: Item[], maxLength: number): Item[][] {
-  const chunks: Item[][] = [];
-  let chunkLength = Infinity;
+export interface JsonChunk {
+  json: string;
+  /** The UTF-8 size, which is what device storage limits. */
+  byteCount: number;
+}
+
+/** Serializes `items`, in order, as JSON arrays that exceed `maxBytes` only for a single item. */
+export function* serializeInChunks(items: unknown[], maxBytes: number): Generator<JsonChunk> {
+  const encoder = new TextEncoder();
+  let itemTexts: string[] = [];
+  let byteCount = 1;
+  const buildChunk = (): JsonChunk => ({ json: `[${itemTexts.join(',')}]`, byteCount });
+
   for (const item of items) {
-    const itemLength = JSON.stringify(item).length + 1;
-    if (chunkLength + itemLength > maxLength) {
-      chunks.push([]);
-      chunkLength = 1;
+    const itemText = JSON.stringify(item);
+    const itemByteCount = encoder.encode(itemText).length + 1;
+    if (itemTexts.length > 0 && byteCount + itemByteCount > maxBytes) {
+      yield buildChunk();
+      itemTexts = [];
+      byteCount = 1;
     }
-    chunks.at(-1)?.push(item);
-    chunkLength += itemLength;
+    itemTexts.push(itemText);
+    byteCount += itemByteCount;
   }
-  return chunks;
+  if (itemTexts.length > 0) yield buildChunk();
 }

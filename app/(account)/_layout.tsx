@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { NotificationNavigator } from '@/components/notifications/NotificationNavigator';
 import { AccountProvider } from '@/components/providers/AccountProvider';
 
 // Puts the agent grid beneath a screen that a link opens, so that Back leads home.
@@ -10,6 +11,7 @@ export default function AccountLayout(): ReactElement {
   return (
     <AccountProvider>
       <Stack screenOptions={{ headerShown: false }} />
+      <NotificationNavigator />
     </AccountProvider>
   );
 }

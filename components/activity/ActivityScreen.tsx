@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { spacing } from '@/constants/theme';
 import { useText } from '@/hooks/use-text';
 
@@ -14,7 +15,8 @@ export function ActivityScreen({ tabName }: { tabName?: string }): ReactElement 
   const selectedTab = ACTIVITY_TABS.find(({ name }) => name === tabName) ?? ACTIVITY_TABS[0];
   return (
     <Screen title={getText('activity:title')}>
-      <View style={styles.tabs}>
+      <PermissionBanner style={styles.section} />
+      <View style={styles.section}>
         <SegmentedTabs
           tabs={ACTIVITY_TABS.map(({ name, labelKey }) => ({
             value: name,
@@ -30,5 +32,5 @@ export function ActivityScreen({ tabName }: { tabName?: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  section: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -1,79 +1,74 @@
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { spacing } from '@/constants/theme';
-import { useTaskActions } from '@/hooks/activity/use-tasks';
+import { useToggleTask } from '@/hooks/activity/use-tasks';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useUser } from '@/hooks/use-records';
 import type { TaskPublic } from '@/types/api.generated';
+import { convertToLocalTime, END_OF_DAY } from '@/utils/local-time';
 
-export const TaskRow = memo(function TaskRow({ task }: { task: TaskPublic }): ReactElement {
-  const { t } = useTranslation(['activity', 'common']);
+import { DeleteButton } from './DeleteButton';
+import { DetailLine } from './DetailLine';
+import { RecordCard } from './RecordCard';
+import { SyncStatusLine } from './SyncStatusLine';
+
+interface TaskRowProps {
+  task: TaskPublic;
+  isOverdue: boolean;
+}
+
+export const TaskRow = memo(function TaskRow({ task, isOverdue }: TaskRowProps): ReactElement {
+  const { t } = useTranslation('activity');
   const { colors } = useAppTheme();
-  const { formatDateTime } = useDateFormatter();
-  const { toggleTask, deleteTask } = useTaskActions(task);
-  const secondaryStyle = { color: colors.onSurfaceVariant };
+  const { timezone } = useUser();
+  const { formatDay, formatDateTime } = useDateFormatter();
+  const toggleTask = useToggleTask(task);
+  const formatDue = (due: string): string =>
+    convertToLocalTime(due, timezone).time === END_OF_DAY ? formatDay(due) : formatDateTime(due);
 
   return (
-    <Card style={styles.row}>
-      <Touchable
-        role="checkbox"
-        label={task.title}
-        aria-checked={task.done}
-        onPress={toggleTask.run}
-        style={styles.checkbox}
-      >
-        {toggleTask.isPending ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
+    <RecordCard
+      recordId={task.id}
+      title={task.title}
+      titleStyle={task.done && [styles.doneTitle, { color: colors.onSurfaceVariant }]}
+      onPress={() => router.navigate(`/tasks/${task.id}`)}
+      leading={
+        <Touchable
+          role="checkbox"
+          label={task.title}
+          aria-checked={task.done}
+          onPress={toggleTask.run}
+          style={styles.checkbox}
+        >
           <Icon
             name={task.done ? 'check-circle' : 'checkbox-blank-circle-outline'}
             size={26}
             color={task.done ? colors.primary : colors.outline}
           />
-        )}
-      </Touchable>
-      <View style={styles.texts}>
-        <Text variant="titleMedium" style={task.done && [styles.doneTitle, secondaryStyle]}>
-          {task.title}
-        </Text>
-        {Boolean(task.notes) && (
-          <Text variant="bodyMedium" numberOfLines={2} style={secondaryStyle}>
-            {task.notes}
-          </Text>
-        )}
-        {task.due !== null && (
-          <Text variant="bodySmall" style={secondaryStyle}>
-            {t('tasks.due', { time: formatDateTime(task.due) })}
-          </Text>
-        )}
-      </View>
-      <IconButton
-        icon="delete-outline"
-        size={20}
-        color={colors.onSurfaceVariant}
-        label={t('common:actions.deleteItem', { name: task.title })}
-        onPress={deleteTask.run}
-      />
-    </Card>
+        </Touchable>
+      }
+      trailing={<DeleteButton collection="tasks" recordId={task.id} name={task.title} />}
+    >
+      {task.notes ? <DetailLine text={task.notes} maxLineCount={2} /> : null}
+      {task.due !== null && (
+        <DetailLine
+          icon="calendar-blank-outline"
+          tone={isOverdue ? 'error' : undefined}
+          text={t('tasks.due', { time: formatDue(task.due) })}
+        />
+      )}
+      <SyncStatusLine collection="tasks" recordId={task.id} />
+    </RecordCard>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: 10,
-    paddingHorizontal: spacing.xs,
-  },
-  checkbox: { width: 48, alignItems: 'center', justifyContent: 'center' },
-  texts: { flex: 1, gap: 2 },
+  checkbox: { alignItems: 'center', justifyContent: 'center', marginHorizontal: -spacing.xs },
   doneTitle: { textDecorationLine: 'line-through' },
 });

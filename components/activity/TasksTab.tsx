@@ -1,19 +1,26 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordList } from '@/components/common/RecordList';
-import { useTasks } from '@/hooks/activity/use-tasks';
+import { useTaskGroups } from '@/hooks/activity/use-tasks';
 
+import { AddButton } from './AddButton';
+import { GroupedList } from './GroupedList';
 import { TaskRow } from './TaskRow';
 
 export function TasksTab(): ReactElement {
   const { t } = useTranslation('activity');
-  const tasks = useTasks();
+  const groups = useTaskGroups();
   return (
-    <RecordList
-      records={tasks}
-      renderRecord={(task) => <TaskRow task={task} />}
-      emptyState={{ emoji: '📋', title: t('tasks.emptyTitle'), hint: t('tasks.emptyHint') }}
-    />
+    <>
+      <GroupedList
+        groups={groups}
+        renderRecord={(task, groupName) => (
+          <TaskRow task={task} isOverdue={groupName === 'overdue'} />
+        )}
+        emptyState={{ emoji: '📋', title: t('tasks.emptyTitle'), hint: t('tasks.emptyHint') }}
+      />
+      <AddButton label={t('tasks.create')} onPress={() => router.navigate('/tasks/new')} />
+    </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 
+import { RoutinesTab } from '@/components/routines/RoutinesTab';
 import type { TextKey } from '@/hooks/use-text';
 
+import { JobsTab } from './JobsTab';
 import { RemindersTab } from './RemindersTab';
 import { TasksTab } from './TasksTab';
 
@@ -16,4 +18,6 @@ interface ActivityTab {
 export const ACTIVITY_TABS: [ActivityTab, ...ActivityTab[]] = [
   { name: 'tasks', labelKey: 'activity:tasks.title', Content: TasksTab },
   { name: 'reminders', labelKey: 'activity:reminders.title', Content: RemindersTab },
+  { name: 'jobs', labelKey: 'activity:jobs.title', Content: JobsTab },
+  { name: 'routines', labelKey: 'routines:title', Content: RoutinesTab },
 ];

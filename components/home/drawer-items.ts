@@ -13,6 +13,7 @@ interface DrawerItem {
 
 export const DRAWER_ITEMS: DrawerItem[] = [
   { labelKey: 'activity:title', icon: 'bell-outline', tint: tints.violet, href: '/activity' },
+  { labelKey: 'notes:title', icon: 'note-text-outline', tint: tints.blue, href: '/notes' },
   { labelKey: 'files:title', icon: 'folder-outline', tint: tints.sky, href: '/files' },
   { labelKey: 'store:title', icon: 'storefront-outline', tint: tints.pink, href: '/store' },
   {

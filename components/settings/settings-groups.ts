@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ModelKeyRow } from '@/components/model-key/ModelKeyRow';
+import { NotificationsRow } from '@/components/notifications/NotificationsRow';
 import { UsageRow } from '@/components/usage/UsageRow';
 import { DefaultVoiceRow } from '@/components/voice/DefaultVoiceRow';
 import { MicrophoneHintRow } from '@/components/voice/MicrophoneHintRow';
@@ -43,6 +44,7 @@ export const SETTINGS_GROUPS: SettingsGroup[] = [
       // How the app looks and behaves.
       AppearanceRow,
       LanguageRow,
+      NotificationsRow,
     ],
   },
   {

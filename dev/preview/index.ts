@@ -15,11 +15,13 @@ import { previewFiles } from './services/files';
 import { previewImageProcessor } from './services/image-processing';
 import { previewMaps } from './services/maps';
 import { previewNetwork } from './services/network';
+import { previewNotifications } from './services/notifications';
 import { previewPermissions } from './services/permissions';
 import { previewSecureStorage } from './services/secure-storage';
 import { getPreviewServerUrl } from './services/server-url';
 import { previewSpeech } from './services/speech';
 import { previewTextSharing } from './services/text-sharing';
+import { PreviewTimePicker } from './services/time-picker';
 
 const serverUrl = getPreviewServerUrl();
 
@@ -38,8 +40,10 @@ registerApp({
   locale: deviceLocale,
   maps: previewMaps,
   network: previewNetwork,
+  notifications: previewNotifications,
   permissions: previewPermissions,
   secureStorage: previewSecureStorage,
   speech: previewSpeech,
   textSharing: previewTextSharing,
+  TimePicker: PreviewTimePicker,
 });

@@ -1,40 +1,51 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/use-account';
-import { useAction, type Action } from '@/hooks/use-action';
-import { useDialog } from '@/hooks/use-overlays';
-import { useRecords } from '@/hooks/use-records';
-import { deleteReminder } from '@/services/api/reminders';
+import { useAction } from '@/hooks/use-action';
+import { useLocalRecords } from '@/hooks/use-local-records';
+import { useMenu } from '@/hooks/use-overlays';
+import { updateRecord } from '@/services/sync/record-edits';
 import type { ReminderPublic } from '@/types/api.generated';
-import { isUpcoming } from '@/utils/reminders';
+import { getSnoozeStart, isUpcoming } from '@/utils/reminders';
 
-/** Returns upcoming reminders, soonest first, then fired ones, latest first. */
-export function useReminders(): ReminderPublic[] {
-  const reminders = useRecords('reminders');
+const SNOOZE_OPTIONS = [
+  { name: 'tenMinutes', minuteCount: 10, icon: 'timer-outline' },
+  { name: 'oneHour', minuteCount: 60, icon: 'clock-outline' },
+  { name: 'oneDay', minuteCount: 24 * 60, icon: 'calendar-arrow-right' },
+] as const;
+
+/** Returns upcoming reminders, soonest first, and past ones, latest first. */
+export function useReminderGroups(): Record<'upcoming' | 'past', ReminderPublic[]> {
+  const reminders = useLocalRecords('reminders');
   return useMemo(() => {
     const sorted = [...reminders].sort(
       (first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt),
     );
-    return [
-      ...sorted.filter(isUpcoming),
-      ...sorted.filter(({ state }) => state === 'fired').reverse(),
-    ];
+    return {
+      upcoming: sorted.filter(isUpcoming),
+      past: sorted.filter((reminder) => !isUpcoming(reminder)).reverse(),
+    };
   }, [reminders]);
 }
 
-export function useDeleteReminder(reminder: ReminderPublic): Action {
-  const { t } = useTranslation(['activity', 'common']);
+/** Returns a function that asks how long to snooze `reminder`. */
+export function useSnoozeMenu(reminder: ReminderPublic): () => void {
+  const { t } = useTranslation('activity');
   const account = useAccount();
-  const dialog = useDialog();
-  return useAction(async () => {
-    const isConfirmed = await dialog.confirm({
-      icon: 'delete-outline',
-      title: t('reminders.deleteQuestion'),
-      message: reminder.text,
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteReminder(account, reminder);
+  const showMenu = useMenu();
+  const snoozeReminder = useAction((minuteCount: number) => {
+    const fireAt = addMinutes(getSnoozeStart(reminder), minuteCount).toISOString();
+    return updateRecord(account, 'reminders', reminder.id, { state: 'snoozed', fireAt });
   });
+  return () =>
+    showMenu({
+      title: t('reminders.snoozeTitle'),
+      options: SNOOZE_OPTIONS.map(({ name, minuteCount, icon }) => ({
+        label: t(`reminders.snoozeOptions.${name}`),
+        icon,
+        onSelect: () => snoozeReminder.run(minuteCount),
+      })),
+    });
 }

@@ -1,12 +1,15 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/use-account';
 import { useAction, type Action } from '@/hooks/use-action';
-import { useDialog } from '@/hooks/use-overlays';
-import { useRecords } from '@/hooks/use-records';
-import * as tasksApi from '@/services/api/tasks';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useLocalRecords } from '@/hooks/use-local-records';
+import { updateRecord } from '@/services/sync/record-edits';
 import type { TaskPublic } from '@/types/api.generated';
+
+import { useCurrentTime } from './use-current-time';
+
+type TaskGroups = Record<'overdue' | 'today' | 'later' | 'done', TaskPublic[]>;
 
 function getDueTime({ due }: TaskPublic): number {
   return due ? Date.parse(due) : Number.MAX_SAFE_INTEGER;
@@ -14,34 +17,31 @@ function getDueTime({ due }: TaskPublic): number {
 
 function compareTasks(first: TaskPublic, second: TaskPublic): number {
   return (
-    Number(first.done) - Number(second.done) ||
     getDueTime(first) - getDueTime(second) ||
     Date.parse(second.createdAt) - Date.parse(first.createdAt)
   );
 }
 
-/** Returns open tasks by due time, then finished ones. */
-export function useTasks(): TaskPublic[] {
-  const tasks = useRecords('tasks');
-  return useMemo(() => [...tasks].sort(compareTasks), [tasks]);
+/** Returns open tasks by due time, and finished ones latest first. A task with no date is `later`. */
+export function useTaskGroups(): TaskGroups {
+  const tasks = useLocalRecords('tasks');
+  const currentTime = useCurrentTime();
+  const { getCalendarDate } = useDateFormatter();
+  return useMemo(() => {
+    const today = getCalendarDate(new Date(currentTime).toISOString());
+    const groups: TaskGroups = { overdue: [], today: [], later: [], done: [] };
+    for (const task of [...tasks].sort(compareTasks)) {
+      if (task.done) groups.done.push(task);
+      else if (getDueTime(task) < currentTime) groups.overdue.push(task);
+      else if (task.due && getCalendarDate(task.due) === today) groups.today.push(task);
+      else groups.later.push(task);
+    }
+    groups.done.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+    return groups;
+  }, [tasks, currentTime, getCalendarDate]);
 }
 
-export function useTaskActions(task: TaskPublic): Record<'toggleTask' | 'deleteTask', Action> {
-  const { t } = useTranslation(['activity', 'common']);
+export function useToggleTask({ id, done }: TaskPublic): Action {
   const account = useAccount();
-  const dialog = useDialog();
-
-  const toggleTask = useAction(() => tasksApi.updateTask(account, task.id, { done: !task.done }));
-  const deleteTask = useAction(async () => {
-    const isConfirmed = await dialog.confirm({
-      icon: 'delete-outline',
-      title: t('tasks.deleteQuestion'),
-      message: task.title,
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await tasksApi.deleteTask(account, task);
-  });
-
-  return { toggleTask, deleteTask };
+  return useAction(() => updateRecord(account, 'tasks', id, { done: !done }));
 }

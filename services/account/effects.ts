@@ -1,5 +1,9 @@
 import { clearLocalFiles, maintainUploads } from '@/services/attachments/effects';
 import { followEntitlements } from '@/services/billing/purchases';
+import {
+  clearNotifications,
+  startNotifications,
+} from '@/services/notifications/notification-manager';
 import { maintainConnection } from '@/services/realtime/connection';
 
 import type { Account } from './account';
@@ -21,6 +25,7 @@ export const SIGN_IN_EFFECTS: SignInEffect[] = [
   maintainUploads,
   maintainConnection,
   reportDeviceTimezone,
+  startNotifications,
   followEntitlements,
 ];
 
@@ -28,4 +33,5 @@ export const SIGN_OUT_EFFECTS: SignOutEffect[] = [
   // Run concurrently.
   clearCache,
   clearLocalFiles,
+  clearNotifications,
 ];

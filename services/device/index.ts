@@ -15,11 +15,13 @@ import { deviceImageProcessor, type ImageProcessor } from './image-processing';
 import { deviceLocale, type LocaleService } from './locale';
 import { deviceMaps, type MapService } from './maps';
 import { deviceNetwork, type NetworkService } from './network';
+import { deviceNotifications, type NotificationService } from './notifications';
 import { devicePermissions, type PermissionService } from './permissions';
 import { deviceSecureStorage, type SecureStorage } from './secure-storage';
 import { getServerUrl } from './server-url';
 import { deviceSpeech, type SpeechService } from './speech';
 import { deviceTextSharing, type TextSharingService } from './text-sharing';
+import { DeviceTimePicker, type TimePickerComponent } from './time-picker';
 
 /** Everything outside the app's own code. Each entry point and each test hands in its own. */
 export interface Services {
@@ -40,11 +42,13 @@ export interface Services {
   locale: LocaleService;
   maps: MapService;
   network: NetworkService;
+  notifications: NotificationService;
   permissions: PermissionService;
   rewardedAds: RewardedAds;
   secureStorage: SecureStorage;
   speech: SpeechService;
   textSharing: TextSharingService;
+  TimePicker: TimePickerComponent;
 }
 
 export function createDeviceServices(): Services {
@@ -64,10 +68,12 @@ export function createDeviceServices(): Services {
     locale: deviceLocale,
     maps: deviceMaps,
     network: deviceNetwork,
+    notifications: deviceNotifications,
     permissions: devicePermissions,
     rewardedAds: unavailableAds,
     secureStorage: deviceSecureStorage,
     speech: deviceSpeech,
     textSharing: deviceTextSharing,
+    TimePicker: DeviceTimePicker,
   };
 }

@@ -1,6 +1,7 @@
 import type { ZodType } from 'zod';
 
 import type { Account } from '@/services/account/account';
+import type { RecordEdit } from '@/utils/record-edits';
 
 import {
   uploadDeletionHandler,
@@ -8,6 +9,7 @@ import {
   type UploadDeletionPayload,
   type UploadPayload,
 } from './attachment-handlers';
+import { editHandler } from './edit-handler';
 import { messageHandler, type MessagePayload } from './message-handler';
 import { receiptHandler, type ReceiptPayload } from './receipt-handler';
 
@@ -21,6 +23,7 @@ export interface OutboxHandler<Payload> {
 }
 
 export interface OutboxPayloads {
+  edit: RecordEdit;
   message: MessagePayload;
   receipt: ReceiptPayload;
   upload: UploadPayload;
@@ -30,6 +33,7 @@ export interface OutboxPayloads {
 export type OutboxKind = keyof OutboxPayloads;
 
 export const OUTBOX_HANDLERS: { [Kind in OutboxKind]: OutboxHandler<OutboxPayloads[Kind]> } = {
+  edit: editHandler,
   message: messageHandler,
   receipt: receiptHandler,
   upload: uploadHandler,

@@ -21,6 +21,7 @@ export class AccountCache {
   private readonly writtenMessages = new Map<string, MessagePublic[]>();
   private writtenCollections: Partial<Collections> = {};
   private subscriptions: (() => void)[] = [];
+  private isStopped = false;
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly account: Account) {
@@ -50,10 +51,11 @@ export class AccountCache {
     return restoration;
   }
 
-  /** Writes pending changes now. */
+  /** Writes pending changes now. After `stop` it writes nothing, so it cannot undo `clear`. */
   flush(): Promise<void> {
     clearTimeout(this.writeTimer);
     this.writeTimer = undefined;
+    if (this.isStopped) return Promise.resolve();
     return this.runSerially(async () => {
       await this.writeThreads();
       await this.writeRecords();
@@ -61,6 +63,7 @@ export class AccountCache {
   }
 
   stop(): void {
+    this.isStopped = true;
     clearTimeout(this.writeTimer);
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
   }

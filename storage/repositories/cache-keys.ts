@@ -17,6 +17,23 @@ export async function removeObsoleteCaches(
   await storage.removeItems(keys.filter((key) => !key.startsWith(getCachePrefix(userId))));
 }
 
+/** Stores a value that exists nowhere else. If storage is full, cached threads and then records go. */
+export async function setItemEvictingCache(
+  storage: KeyValueStorage,
+  userId: string,
+  key: string,
+  value: string,
+): Promise<void> {
+  for (const evictedPrefix of ['threads/', 'records/']) {
+    try {
+      return await storage.setItem(key, value);
+    } catch {
+      await storage.removeItems(await storage.listKeys(getCachePrefix(userId) + evictedPrefix));
+    }
+  }
+  await storage.setItem(key, value);
+}
+
 export async function removeCache(storage: KeyValueStorage, userId: string): Promise<void> {
   await storage.removeItems(await storage.listKeys(getCachePrefix(userId)));
 }

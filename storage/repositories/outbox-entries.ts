@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/storage/adapters/key-value-storage';
 import { parseStoredValue } from '@/storage/serialization';
 
+import { setItemEvictingCache } from './cache-keys';
+
 const storedEntrySchema = z.object({
   id: z.string(),
   sequence: z.number(),
@@ -31,7 +33,8 @@ export function createOutboxRepository(storage: KeyValueStorage, userId: string)
         .flatMap((value) => parseStoredValue(value, storedEntrySchema) ?? [])
         .sort((first, second) => first.sequence - second.sequence);
     },
-    write: (entry) => storage.setItem(prefix + entry.id, JSON.stringify(entry)),
+    write: (entry) =>
+      setItemEvictingCache(storage, userId, prefix + entry.id, JSON.stringify(entry)),
     remove: (entryId) => storage.removeItems([prefix + entryId]),
   };
 }

@@ -2,13 +2,16 @@ import { z } from 'zod';
 
 import { MESSAGE_PAGE_SIZE } from '@/constants/limits';
 import type { KeyValueStorage } from '@/storage/adapters/key-value-storage';
-import { parseStoredValue, splitIntoChunks } from '@/storage/serialization';
+import { parseStoredValue, serializeInChunks } from '@/storage/serialization';
 import type { MessagePublic } from '@/types/api.generated';
 
 import { getCachePrefix } from './cache-keys';
 
-const MAX_THREAD_COUNT = 20;
-const MAX_THREAD_LENGTH = 64_000;
+const MAX_THREAD_BYTES = 128_000;
+const MAX_TOTAL_BYTES = 1_000_000;
+
+// Ordered from the most recently written thread.
+const indexSchema = z.array(z.object({ agentId: z.string(), byteCount: z.number() }));
 
 const messageShape = z.object({
   id: z.string(),
@@ -39,14 +42,23 @@ export function createThreadCache(storage: KeyValueStorage, userId: string): Thr
     },
 
     async write(agentId, messages) {
-      const previousIds = parseStoredValue(await storage.getItem(indexKey), z.array(z.string()));
-      const agentIds = [...new Set([agentId, ...(previousIds ?? [])])];
-      await storage.removeItems(agentIds.slice(MAX_THREAD_COUNT).map(getThreadKey));
-      await storage.setItem(indexKey, JSON.stringify(agentIds.slice(0, MAX_THREAD_COUNT)));
-
       const newestFirst = messages.slice(-MESSAGE_PAGE_SIZE).reverse();
-      const [newestChunk = []] = splitIntoChunks(newestFirst, MAX_THREAD_LENGTH);
-      await storage.setItem(getThreadKey(agentId), JSON.stringify(newestChunk));
+      const [chunk] = serializeInChunks(newestFirst, MAX_THREAD_BYTES);
+      const { json, byteCount } =
+        chunk && chunk.byteCount <= MAX_TOTAL_BYTES ? chunk : { json: '[]', byteCount: 2 };
+      const previousIndex = parseStoredValue(await storage.getItem(indexKey), indexSchema) ?? [];
+
+      const index = [{ agentId, byteCount }];
+      const evictedKeys: string[] = [];
+      let totalBytes = byteCount;
+      for (const entry of previousIndex.filter((other) => other.agentId !== agentId)) {
+        totalBytes += entry.byteCount;
+        if (totalBytes <= MAX_TOTAL_BYTES) index.push(entry);
+        else evictedKeys.push(getThreadKey(entry.agentId));
+      }
+      await storage.removeItems(evictedKeys);
+      await storage.setItem(indexKey, JSON.stringify(index));
+      await storage.setItem(getThreadKey(agentId), json);
     },
 
     remove: (agentId) => storage.removeItems([getThreadKey(agentId)]),

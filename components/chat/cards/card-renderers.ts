@@ -6,6 +6,7 @@ import type { MessagePublic } from '@/types/api.generated';
 
 import { NoteCardView } from './NoteCardView';
 import { ReminderCardView } from './ReminderCardView';
+import { RoutineCardView } from './RoutineCardView';
 import { ScreenLinkCardView } from './ScreenLinkCardView';
 import { TaskCardView } from './TaskCardView';
 
@@ -23,6 +24,7 @@ export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind
   map: MapCardView,
   note: NoteCardView,
   reminder: ReminderCardView,
+  routine: RoutineCardView,
   screen_link: ScreenLinkCardView,
   task: TaskCardView,
 };

@@ -34,11 +34,12 @@ export function addDefaultHandlers(server: FakeServer): void {
   server.onRequest('POST /auth/logout', () => null);
   server.onRequest<object>('PATCH /me', ({ body }) => server.updateUser(body));
   server.onRequest('PUT /me/password', () => server.updateUser({ hasPassword: true }));
+  server.onRequest('PUT /devices/current', () => null);
   server.onRequest('GET /sync', ({ query }) =>
     server.getSyncPage(query.cursor === undefined ? undefined : Number(query.cursor)),
   );
 
-  for (const name of ['agents', 'tasks', 'reminders', 'notes'] as const) {
+  for (const name of ['agents', 'tasks', 'reminders', 'routines', 'notes'] as const) {
     server.onRequest(`GET /${name}`, () => ({ items: server.list(name), nextCursor: null }));
     server.onRequest<object>(`PATCH /${name}/:id`, ({ params, body }) =>
       server.update(name, params.id, body),

@@ -5,8 +5,10 @@ import { fakeCamera, FakeFilePicker, FakeFiles, FakeImageProcessor } from './fil
 import { FakeLocale } from './locale';
 import { FakeMaps } from './maps';
 import { FakeNetwork } from './network';
+import { FakeNotifications } from './notifications';
 import { FakePermissions } from './permissions';
 import { FakeStorage } from './storage';
+import { FakeTimePicker } from './time-picker';
 import { createFakeVendors } from './vendors';
 import { FakeDictation, FakeSpeech } from './voice';
 
@@ -32,9 +34,11 @@ export function createFakeServices(server: FakeServer) {
     locale: new FakeLocale(),
     maps: new FakeMaps(),
     network,
+    notifications: new FakeNotifications(),
     permissions: new FakePermissions(),
     secureStorage: new FakeStorage(),
     speech: new FakeSpeech(),
     textSharing: { shareText: jest.fn(async (_text: string) => undefined) },
+    TimePicker: FakeTimePicker,
   } satisfies Services;
 }

@@ -1,0 +1,6 @@
+import { useNotificationNavigation } from '@/hooks/notifications/use-notification-navigation';
+
+export function NotificationNavigator(): null {
+  useNotificationNavigation();
+  return null;
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/hooks/use-account';
+import { useAction, type Action } from '@/hooks/use-action';
+import { useDialog } from '@/hooks/use-overlays';
+import { deleteRecord } from '@/services/sync/record-edits';
+import type { EditableCollection } from '@/utils/record-edits';
+
+export interface DeletionTarget {
+  collection: EditableCollection;
+  recordId: string;
+  /** Names the record in the question. */
+  name: string;
+  /** Runs once the user has confirmed, before the record disappears. */
+  onConfirm?: () => void;
+}
+
+export function useDeleteRecord({ collection, recordId, name, onConfirm }: DeletionTarget): Action {
+  const { t } = useTranslation(['activity', 'common']);
+  const account = useAccount();
+  const dialog = useDialog();
+  return useAction(async () => {
+    const isConfirmed = await dialog.confirm({
+      icon: 'delete-outline',
+      title: t(`deleteQuestions.${collection}`),
+      message: name,
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onConfirm?.();
+    await deleteRecord(account, collection, recordId);
+  });
+}

@@ -1,0 +1,5 @@
+import en from '../en/schedule.json';
+import es from '../es/schedule.json';
+import zh from '../zh/schedule.json';
+
+export const schedule = { en, es, zh };
