@@ -154,3 +154,9 @@ async def test_invalid_rule_changes_nothing(user):
 
     assert_error(response, 422, "rrule_interval_too_short")
     assert await user.list_items("/reminders") == [reminder]
+
+
+async def test_repeating_reminder_whose_time_has_passed_today_starts_tomorrow(user):
+    await create_reminder(user, fireAt="2027-01-08T09:00:00Z", rrule="FREQ=DAILY")
+
+    assert await get_schedule(user) == ("scheduled", FIRE_AT)

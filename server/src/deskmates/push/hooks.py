@@ -13,7 +13,8 @@ from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
 EXCERPT_LENGTH = 300
-NOTIFIED_JOB_TYPES = ("browse", "doc", "image")
+# A document job is left out, since a tool or a request always waits for it.
+NOTIFIED_JOB_TYPES = ("browse", "image")
 
 REPLY_FAILED_TEXT = LocalizedText(
     en="Couldn’t finish the reply. Tap to try again.",
@@ -53,9 +54,8 @@ def notify_job_end(session: DatabaseSession, change: JobEnded) -> None:
     job = change.job
     if job.type not in NOTIFIED_JOB_TYPES or job.state not in JOB_TEXTS or job.agent_id is None:
         return
-    agent = get_record(session, Agent, job.user_id, job.agent_id)
-    # A document job that ends during a turn is reported by that turn's reply.
-    if (job.type == "doc" and agent.active_turn_id) or not has_device(session, job.user_id):
+    if not has_device(session, job.user_id):
         return
+    agent = get_record(session, Agent, job.user_id, job.agent_id)
     body = JOB_TEXTS[job.state].format(get_user(session, job.user_id).language, title=job.title)
     create_notification(session, job.user_id, "job", title=agent.name, body=body, agent_id=agent.id)

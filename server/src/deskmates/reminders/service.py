@@ -8,7 +8,8 @@ from deskmates.core.database import DatabaseSession
 from deskmates.recurrence.schedule import Schedule, convert_to_local_time, move_to_timezone
 from deskmates.reminders.models import UPCOMING_STATES, Reminder
 from deskmates.reminders.schemas import ReminderCreate, ReminderUpdate
-from deskmates.users.edits import create_editable_record, merge_changes
+from deskmates.users.edits import clamp_edit_time, create_editable_record, find_created_record, merge_changes
+from deskmates.users.models import User
 from deskmates.users.records import delete_record, get_record, save_record
 from deskmates.users.service import TimezoneChanged, get_user
 
@@ -17,18 +18,23 @@ def update_due_time(reminder: Reminder) -> None:
     reminder.due_at = reminder.fire_at if reminder.state in UPCOMING_STATES else None
 
 
-def _build_series_start(fire_at: datetime, rrule: str | None, timezone: str) -> dict[str, Any]:
-    """Return the fields of a reminder that first fires at `fire_at`, or at the rule's next occurrence."""
-    starts_at = convert_to_local_time(fire_at, timezone)
+def _build_series_start(
+    user: User, fire_at: datetime, rrule: str | None, edit_time: datetime
+) -> dict[str, Any]:
+    """Return the fields of a reminder set for `fire_at`. With `rrule` it starts at the next occurrence."""
+    starts_at = convert_to_local_time(fire_at, user.timezone)
     if rrule is not None:
-        fire_at = Schedule(rrule, starts_at, timezone).validate_occurrences()
+        fire_at = Schedule(rrule, starts_at, user.timezone).validate_occurrences(edit_time)
     return {"fire_at": fire_at, "starts_at": starts_at, "state": "scheduled"}
 
 
 def create_reminder(
     session: DatabaseSession, user_id: UUID, payload: ReminderCreate, agent_id: UUID | None = None
 ) -> Reminder:
-    series_start = _build_series_start(payload.fire_at, payload.rrule, get_user(session, user_id).timezone)
+    if existing_reminder := find_created_record(session, Reminder, user_id, payload.id):
+        return existing_reminder
+    edit_time = clamp_edit_time(session, payload.updated_at)
+    series_start = _build_series_start(get_user(session, user_id), payload.fire_at, payload.rrule, edit_time)
     reminder = create_editable_record(session, Reminder, user_id, payload, agent_id=agent_id, **series_start)
     update_due_time(reminder)
     return reminder
@@ -41,9 +47,10 @@ def update_reminder(
     changes = patch.get_changes()
     if patch.rrule is not None or ("fire_at" in changes and patch.state != "snoozed"):
         changes |= _build_series_start(
+            get_user(session, user_id),
             changes.get("fire_at", reminder.fire_at),
             changes.get("rrule", reminder.rrule),
-            get_user(session, user_id).timezone,
+            clamp_edit_time(session, patch.updated_at),
         )
         changes["state"] = patch.state or "scheduled"
     merge_changes(session, reminder, changes, patch.updated_at)

@@ -10,17 +10,19 @@ from deskmates.core.timezones import convert_to_instant
 from deskmates.messages.service import append_message, mark_thread_read
 from deskmates.notifications.service import create_notification
 from deskmates.push.hooks import create_excerpt
-from deskmates.recurrence.schedule import convert_to_local_time
 from deskmates.routines.models import Routine
 from deskmates.routines.runs import NOTHING_TO_REPORT_TEXT
 from deskmates.routines.schemas import RoutineCard
 from deskmates.turns.lifecycle import TurnEnded
 from deskmates.turns.transcript import list_turn_messages
+from deskmates.usage.budgets import AgentBudgetReachedError
+from deskmates.usage.service import QuotaExceededError, get_local_date
 from deskmates.users.records import find_record, get_record, save_record
 from deskmates.users.service import get_user
 
 MAX_CONSECUTIVE_FAILURE_COUNT = 3
-DAILY_LIMIT_ERROR_CODES = ("daily_token_limit_reached",)
+# These states end by themselves, and the user is told of them elsewhere.
+UNCOUNTED_ERROR_CODES = (AgentReadOnlyError.code, AgentBudgetReachedError.code)
 
 PAUSED_TEXT = LocalizedText(
     en="“{title}” is paused because its last {count} runs failed.",
@@ -60,8 +62,10 @@ def _record_success(session: DatabaseSession, routine: Routine, agent: Agent, ch
 
 
 def _skip_runs_until_reset(session: DatabaseSession, routine: Routine) -> None:
-    tomorrow = convert_to_local_time(session.current_time, "UTC").date() + timedelta(days=1)
-    reset_at = convert_to_instant(datetime.combine(tomorrow, time()), "UTC")
+    tomorrow = get_local_date(session, routine.user_id) + timedelta(days=1)
+    reset_at = convert_to_instant(
+        datetime.combine(tomorrow, time()), get_user(session, routine.user_id).timezone
+    )
     if routine.next_run_at and routine.next_run_at < reset_at:
         routine.next_run_at = routine.build_schedule().find_next_occurrence(reset_at - timedelta.resolution)
 
@@ -69,10 +73,10 @@ def _skip_runs_until_reset(session: DatabaseSession, routine: Routine) -> None:
 def _record_failure(session: DatabaseSession, routine: Routine, agent: Agent, error_code: str) -> None:
     routine.last_run_state, routine.last_error_code = "failed", error_code
     language = get_user(session, routine.user_id).language
-    if error_code in DAILY_LIMIT_ERROR_CODES:
+    if error_code == QuotaExceededError.code:
         _skip_runs_until_reset(session, routine)
         _notify_user(session, agent, DAILY_LIMIT_TEXT.format(language, title=routine.title))
-    elif error_code != AgentReadOnlyError.code:
+    elif error_code not in UNCOUNTED_ERROR_CODES:
         routine.consecutive_failure_count += 1
     if routine.consecutive_failure_count >= MAX_CONSECUTIVE_FAILURE_COUNT and not routine.paused:
         routine.paused, routine.pause_error_code, routine.next_run_at = True, error_code, None

@@ -17,6 +17,7 @@ from deskmates.routines.models import Routine
 from deskmates.tools.untrusted import mark_untrusted
 from deskmates.turns.service import enqueue_turn
 from deskmates.turns.transcript import append_turn_message
+from deskmates.usage.budgets import admit_background_work, check_agent_budget
 from deskmates.users.records import find_record, get_record, save_record
 from deskmates.users.service import get_user
 
@@ -75,7 +76,7 @@ def _claim_due_run(session: DatabaseSession, due_routine: Routine, events: Seque
     # Counting from the current time collapses all missed runs into this one.
     routine.next_run_at = routine.build_schedule().find_next_occurrence(session.current_time)
     agent = get_record(session, Agent, routine.user_id, routine.agent_id)
-    if not agent.is_read_only:
+    if not agent.is_read_only and admit_background_work(session, agent):
         _enqueue_run(session, routine, agent, events)
     save_record(session, routine)
 
@@ -84,7 +85,9 @@ def _enqueue_requested_run(
     session: DatabaseSession, user_id: UUID, routine_id: UUID, events: Sequence[object]
 ) -> Routine:
     routine = get_record(session, Routine, user_id, routine_id)
-    _enqueue_run(session, routine, get_active_agent(session, user_id, routine.agent_id), events)
+    agent = get_active_agent(session, user_id, routine.agent_id)
+    check_agent_budget(session, agent)
+    _enqueue_run(session, routine, agent, events)
     save_record(session, routine)
     return routine
 

@@ -51,7 +51,7 @@ def find_created_record(
     return get_record(session, model, user_id, record_id)
 
 
-def _clamp_edit_time(session: DatabaseSession, updated_at: datetime | None) -> datetime:
+def clamp_edit_time(session: DatabaseSession, updated_at: datetime | None) -> datetime:
     return min(updated_at or session.current_time, session.current_time)
 
 
@@ -75,7 +75,7 @@ def merge_changes(
     session: DatabaseSession, record: EditableRecord, changes: Mapping[str, Any], updated_at: datetime | None
 ) -> None:
     """Apply each of `changes` unless its field was edited after `updated_at`, and save the record."""
-    edit_timestamp = _clamp_edit_time(session, updated_at).timestamp()
+    edit_timestamp = clamp_edit_time(session, updated_at).timestamp()
     field_timestamps = dict(record.field_timestamps)
     for field_name, value in changes.items():
         if edit_timestamp >= field_timestamps.get(field_name, edit_timestamp):
