@@ -9,6 +9,7 @@ from deskmates.core.settings import Settings
 from dev.billing.stand_in import start_billing_stand_in
 from dev.images.server import start_image_stand_in
 from dev.mail_sink import start_mail_stand_in
+from dev.providers.stand_in import start_provider_stand_ins
 from dev.push_server import start_push_stand_in
 from dev.sample_shop import start_shop_stand_in
 from dev.scripted_model.stand_in import start_model_stand_in
@@ -23,4 +24,5 @@ STAND_IN_FACTORIES: list[StandInFactory] = [
     start_image_stand_in,
     start_billing_stand_in,
     start_shop_stand_in,
+    start_provider_stand_ins,
 ]

@@ -17,6 +17,7 @@ from deskmates.documents.feature import create_documents_feature
 from deskmates.feature import Feature
 from deskmates.handoffs.feature import create_handoffs_feature
 from deskmates.images.feature import create_images_feature
+from deskmates.integrations.feature import create_integrations_feature
 from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
 from deskmates.map_links.feature import create_map_links_feature
@@ -78,6 +79,7 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_browsing_feature(resources, model_access),
         create_images_feature(resources),
         create_handoffs_feature(resources),
+        create_integrations_feature(resources),
         create_billing_feature(resources),
         create_admin_feature(),
     ]

@@ -2,6 +2,7 @@
 
 from dev.scripted_model.intents.browsing import BROWSING_INTENTS
 from dev.scripted_model.intents.documents import DOCUMENT_INTENTS
+from dev.scripted_model.intents.integrations import INTEGRATION_INTENTS
 from dev.scripted_model.intents.maintenance import MAINTENANCE_INTENTS
 from dev.scripted_model.intents.map_links import MAP_INTENTS
 from dev.scripted_model.intents.records import RECORD_INTENTS
@@ -13,6 +14,7 @@ INTENTS = [
     *MAINTENANCE_INTENTS,
     *DOCUMENT_INTENTS,
     *RUNTIME_INTENTS,
+    *INTEGRATION_INTENTS,
     *ROUTINE_INTENTS,
     *MAP_INTENTS,
     *RECORD_INTENTS,

@@ -26,6 +26,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("region", name=op.f("pk_price_rules")),
     )
     op.create_table(
+        "revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider", sa.String(), nullable=False),
+        sa.Column("grant_key", sa.String(), nullable=False),
+        sa.Column("encrypted_credentials", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_revocations")),
+    )
+    op.create_index(op.f("ix_revocations_due_at"), "revocations", ["due_at"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -215,6 +227,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "oauth_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.String(), nullable=False),
+        sa.Column("lookup_hash", sa.String(), nullable=False),
+        sa.Column("encrypted_code_verifier", sa.String(), nullable=False),
+        sa.Column("encrypted_code", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_oauth_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_oauth_attempts")),
+        sa.UniqueConstraint("lookup_hash", name=op.f("uq_oauth_attempts_lookup_hash")),
+    )
+    op.create_index(op.f("ix_oauth_attempts_created_at"), "oauth_attempts", ["created_at"], unique=False)
+    op.create_index(op.f("ix_oauth_attempts_user_id"), "oauth_attempts", ["user_id"], unique=False)
+    op.create_table(
         "purchases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -325,6 +354,43 @@ def upgrade() -> None:
         sa.UniqueConstraint("session_id", name=op.f("uq_devices_session_id")),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "integrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider", sa.String(), nullable=False),
+        sa.Column("state", sa.String(), nullable=False),
+        sa.Column("account_id", sa.String(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("grant_key", sa.String(), nullable=False),
+        sa.Column("scopes", sa.JSON(), nullable=False),
+        sa.Column("encrypted_credentials", sa.String(), nullable=False),
+        sa.Column("credentials_version", sa.Integer(), nullable=False),
+        sa.Column("refresh_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("encrypted_webhook_secret", sa.String(), nullable=False),
+        sa.Column("update_agent_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["update_agent_id"],
+            ["agents.id"],
+            name=op.f("fk_integrations_update_agent_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_integrations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_integrations")),
+        sa.UniqueConstraint(
+            "user_id", "provider", "account_id", name=op.f("uq_integrations_user_id_provider_account_id")
+        ),
+    )
+    op.create_index(op.f("ix_integrations_grant_key"), "integrations", ["grant_key"], unique=False)
+    op.create_index(
+        op.f("ix_integrations_provider_account_id"), "integrations", ["provider", "account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_integrations_update_agent_id"), "integrations", ["update_agent_id"], unique=False
+    )
     op.create_table(
         "jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -685,3 +751,42 @@ def upgrade() -> None:
         op.f("ix_push_tickets_notification_id"), "push_tickets", ["notification_id"], unique=False
     )
     op.create_index(op.f("ix_push_tickets_user_id"), "push_tickets", ["user_id"], unique=False)
+    op.create_table(
+        "webhook_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("integration_id", sa.Uuid(), nullable=False),
+        sa.Column("event_key", sa.String(), nullable=False),
+        sa.Column("chat_id", sa.String(), nullable=False),
+        sa.Column("chat_name", sa.String(), nullable=False),
+        sa.Column("sender", sa.String(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["integration_id"],
+            ["integrations.id"],
+            name=op.f("fk_webhook_events_integration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_webhook_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_webhook_events")),
+        sa.UniqueConstraint(
+            "integration_id", "event_key", name=op.f("uq_webhook_events_integration_id_event_key")
+        ),
+    )
+    op.create_index(op.f("ix_webhook_events_created_at"), "webhook_events", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_webhook_events_integration_id_created_at"),
+        "webhook_events",
+        ["integration_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_webhook_events_user_id_created_at_id"),
+        "webhook_events",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )

@@ -1,0 +1,1 @@
+"""A package for each provider, and a module for what the providers of one vendor share."""
