@@ -176,6 +176,12 @@ async def test_the_model_can_continue_after_failed_actions(site, unlisted_site, 
     assert unlisted_site.requested_paths == []
 
 
+async def test_a_relative_url_opens_on_the_current_site(site, run_job):
+    await run_job(lambda refs: call_tool("open", url="details"))
+
+    assert "/details" in site.requested_paths
+
+
 async def test_a_looping_model_stops_at_the_step_limit(run_job, monkeypatch):
     monkeypatch.setattr(browse_job, "MAX_STEP_COUNT", 2)
 

@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from typing import TYPE_CHECKING
+from urllib.parse import urljoin
 
 from deskmates.attachments.formats import MAX_FILE_BYTES
 from deskmates.browsing.browser.activity import NetworkActivity, is_page_navigation
@@ -84,6 +85,9 @@ class BrowserSession:
         return self._get_page().url
 
     async def open_url(self, url_text: str) -> None:
+        """`url_text` may be relative to the current page, as the links in a snapshot are."""
+        with suppress(ValueError):
+            url_text = urljoin(self.url, url_text)
         url = await check_url(self._settings, url_text)
         async with self._run_action(is_interaction=False):
             # Unlike `goto`, this returns while the gate holds the navigation.
