@@ -2,6 +2,7 @@
 export { activity } from './activity';
 export { agents } from './agents';
 export { auth } from './auth';
+export { browsing } from './browsing';
 export { chat } from './chat';
 export { common } from './common';
 export { files } from './files';

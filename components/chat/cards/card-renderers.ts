@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
 
+import { BrowseCardView } from '@/components/browsing/BrowseCardView';
+import { BrowsingFailureCardView } from '@/components/browsing/BrowsingFailureCardView';
+import { MonitorCardView } from '@/components/browsing/MonitorCardView';
+import { WebPageCardView } from '@/components/browsing/WebPageCardView';
 import { ImageCardView } from '@/components/images/ImageCardView';
 import { MapCardView } from '@/components/maps/MapCardView';
 import type { MessagePublic } from '@/types/api.generated';
@@ -20,11 +24,15 @@ export interface CardProps<Kind extends CardKind = CardKind> {
 
 /** A card whose kind has no renderer is not shown, so a newer server breaks no older app. */
 export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind>> } = {
+  browse: BrowseCardView,
+  browsing_failure: BrowsingFailureCardView,
   image: ImageCardView,
   map: MapCardView,
+  monitor: MonitorCardView,
   note: NoteCardView,
   reminder: ReminderCardView,
   routine: RoutineCardView,
   screen_link: ScreenLinkCardView,
   task: TaskCardView,
+  web_page: WebPageCardView,
 };
