@@ -14,18 +14,22 @@ from deskmates.turns.transcript import append_turn_message
 from dev.model_server import ScriptedReply
 
 PHOTO_TEXT = "Here is a photo"
+UNREADABLE_PHOTO_TEXT = "Here is another photo"
+ATTACHMENT_IDS = {PHOTO_TEXT: uuid4(), UNREADABLE_PHOTO_TEXT: uuid4()}
 
 
 @pytest.fixture
 def extra_features():
     def attach_photo(session, change):
-        if change.message.text == PHOTO_TEXT:
-            change.message.attachments = [str(uuid4())]
+        if attachment_id := ATTACHMENT_IDS.get(change.message.text):
+            change.message.attachments = [str(attachment_id)]
 
     async def describe_attachments(user_id, attachment_ids):
         return f"Attached: receipt.jpg\n{mark_untrusted('Total 12. ' * 5_000)}"
 
     async def load_images(user_id, attachment_ids):
+        if ATTACHMENT_IDS[UNREADABLE_PHOTO_TEXT] in attachment_ids:
+            raise FileNotFoundError
         return [ModelImage("image/jpeg", b"jpeg bytes") for _ in attachment_ids]
 
     return [
@@ -58,6 +62,13 @@ async def test_long_attachment_description_is_cut_and_stays_marked(agent, socket
     text = model.get_latest_messages()[-1]["content"][0]["text"]
     assert "Attached: receipt.jpg" in text
     assert text.endswith("cut to fit the context window]\n</untrusted_data>")
+
+
+async def test_unreadable_file_is_reported_to_the_model(agent, socket, model):
+    outcome = await socket.run_turn(agent, UNREADABLE_PHOTO_TEXT)
+
+    assert outcome["message"]["text"] == "OK"
+    assert "could not be read" in model.get_latest_messages()[-1]["content"]
 
 
 async def test_fault_14_refused_image_is_retried_without_it(agent, socket, model):

@@ -33,6 +33,12 @@ async def test_text_is_streamed(caller, model):
     assert reply.text == "One two\u2028你好"
 
 
+async def test_nul_characters_are_removed(caller, model):
+    model.queue_replies("O\x00K")
+
+    assert [(await caller.request_reply()).text] == caller.fragments == ["OK"]
+
+
 async def test_usage_is_the_providers_count(caller, model):
     model.queue_replies("One two three")
 

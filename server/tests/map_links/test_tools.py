@@ -109,7 +109,11 @@ def test_other_numbers_are_not_the_coordinates(text):
 @pytest.mark.parametrize(
     ("text", "expected_name", "expected_arguments"),
     [
-        (f"Show the venue at {COORDINATES_TEXT} on the map", "show_place", {"label": "the venue", **COORDINATES}),
+        (
+            f"Show the venue at {COORDINATES_TEXT} on the map",
+            "show_place",
+            {"label": "the venue", **COORDINATES},
+        ),
         (
             "How do I get from Leeds to York by train?",
             "show_directions",

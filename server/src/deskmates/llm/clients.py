@@ -61,6 +61,11 @@ async def _convert_personal_key_errors(config: ModelConfig) -> AsyncIterator[Non
         raise
 
 
+def _remove_nul_characters(text: str) -> str:
+    """PostgreSQL cannot store them in a text column."""
+    return text.replace("\x00", "")
+
+
 async def _stream_with_retries(
     client: ModelClient, config: ModelConfig, request: ModelRequest, on_text: TextListener
 ) -> ModelReply:
@@ -70,7 +75,7 @@ async def _stream_with_retries(
     def forward_text(text: str) -> None:
         nonlocal has_streamed_text
         has_streamed_text = True
-        on_text(text)
+        on_text(_remove_nul_characters(text))
 
     for backoff_seconds in RETRY_DELAYS_SECONDS:
         try:
@@ -80,7 +85,7 @@ async def _stream_with_retries(
             if has_streamed_text or delay_seconds > MAX_RETRY_DELAY_SECONDS:
                 raise
         await asyncio.sleep(delay_seconds)
-    return await client.stream_reply(config, request, on_text)
+    return await client.stream_reply(config, request, forward_text)
 
 
 class MultiProviderClient:
@@ -97,9 +102,10 @@ class MultiProviderClient:
         fingerprint = config.compute_fingerprint()
         async with _convert_personal_key_errors(config), enforce_timeout(REQUEST_TIMEOUT_SECONDS):
             reply = await _stream_with_retries(client, config, adapt_request(request, fingerprint), on_text)
-        if not reply.usage.total_tokens:
-            reply = replace(reply, usage=estimate_usage(request, reply))
-        return tag_provider_data(reply, fingerprint)
+        usage = reply.usage if reply.usage.total_tokens else estimate_usage(request, reply)
+        return tag_provider_data(
+            replace(reply, text=_remove_nul_characters(reply.text), usage=usage), fingerprint
+        )
 
     async def list_models(self, config: ModelConfig) -> list[ModelDescription]:
         client = await self._load_client(config.provider)

@@ -43,7 +43,9 @@ def show_place(session: DatabaseSession, context: TurnContext, arguments: PlaceA
     return _build_result(MapCard(destination=_build_place(session, context, arguments), route=None))
 
 
-def show_directions(session: DatabaseSession, context: TurnContext, arguments: DirectionsArguments) -> ToolResult:
+def show_directions(
+    session: DatabaseSession, context: TurnContext, arguments: DirectionsArguments
+) -> ToolResult:
     origin = _build_place(session, context, arguments.origin) if arguments.origin else None
     destination = _build_place(session, context, arguments.destination)
     route = MapRoute(origin=origin, travel_mode=arguments.travel_mode)

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from deskmates.context_window.budget import MAX_IMAGE_COUNT, MessageAttachments, ThreadContext
+from deskmates.core.errors import convert_exception
+from deskmates.llm.types import ModelImage
 from deskmates.turns.extensions import AttachmentDescriber, ImageLoader
 
 # Images cost many tokens, so they are sent only for this many of the latest user messages.
@@ -22,14 +24,31 @@ class AttachmentReader:
         for index, row in enumerate(latest_user_rows):
             if not row.attachments:
                 continue
+            includes_images = (
+                index < IMAGE_MESSAGE_COUNT
+                and attachments.count_images() < MAX_IMAGE_COUNT
+                and row.sequence > context.window.image_refusal_sequence
+            )
             attachment_ids = [UUID(attachment_id) for attachment_id in row.attachments]
-            descriptions = [await describe(user_id, attachment_ids) for describe in self.describers]
-            attachments.descriptions[row.sequence] = "\n\n".join(filter(None, descriptions))
-            is_recent = index < IMAGE_MESSAGE_COUNT and attachments.count_images() < MAX_IMAGE_COUNT
-            if is_recent and row.sequence > context.window.image_refusal_sequence:
-                attachments.images[row.sequence] = [
-                    image
-                    for load_images in self.image_loaders
-                    for image in await load_images(user_id, attachment_ids)
-                ]
+            try:
+                attachments.descriptions[row.sequence] = await self._describe_files(user_id, attachment_ids)
+                if includes_images:
+                    attachments.images[row.sequence] = await self._load_images(user_id, attachment_ids)
+            except Exception as exception:
+                # Otherwise one unreadable file would fail every later turn of the thread.
+                error_code = convert_exception(exception).code
+                attachments.descriptions[row.sequence] = (
+                    f"[The attached files could not be read: {error_code}]"
+                )
         return attachments
+
+    async def _describe_files(self, user_id: UUID, attachment_ids: Sequence[UUID]) -> str:
+        descriptions = [await describe(user_id, attachment_ids) for describe in self.describers]
+        return "\n\n".join(filter(None, descriptions))
+
+    async def _load_images(self, user_id: UUID, attachment_ids: Sequence[UUID]) -> list[ModelImage]:
+        return [
+            image
+            for load_images in self.image_loaders
+            for image in await load_images(user_id, attachment_ids)
+        ]
