@@ -52,7 +52,6 @@ export function SavedModelKey({
       </ListGroup>
       <Section>
         <Button
-          variant="tonal"
           icon="connection"
           label={t('saved.test')}
           isLoading={keyTest.isPending}

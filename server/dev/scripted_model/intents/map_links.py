@@ -33,7 +33,9 @@ def show_directions(match: re.Match[str], conversation: Conversation) -> Scripte
     if conversation.tool_results:
         return ScriptedReply("Tap the card to start the route in your map app.")
     travel_modes = (
-        mode for mode, pattern in TRAVEL_MODE_PATTERNS.items() if re.search(pattern, conversation.text.lower())
+        mode
+        for mode, pattern in TRAVEL_MODE_PATTERNS.items()
+        if re.search(pattern, conversation.text.lower())
     )
     return call_tool(
         "show_directions",
