@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -9,6 +9,7 @@ import type { AgentPublic } from '@/types/api.generated';
 import type { ThreadItem } from '@/utils/thread-items';
 
 import { EmptyThread } from './EmptyThread';
+import { JumpToLatestButton } from './JumpToLatestButton';
 import { ThreadRow } from './message/ThreadRow';
 import { OlderPageIndicator } from './OlderPageIndicator';
 
@@ -32,7 +33,7 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
   const items = useThreadItems(agent);
   const pages = useThreadPages(agent.id);
   const list = useRef<FlashListRef<ThreadItem>>(null);
-  const isFollowing = useRef(true);
+  const [isFollowing, setIsFollowing] = useState(true);
 
   // Sending a message returns to the end from anywhere in the history.
   const lastItem = items.at(-1);
@@ -43,7 +44,7 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
 
   // The keyboard, a banner or a taller composer shrinks the list without changing its content.
   function keepEndVisible(): void {
-    if (isFollowing.current) list.current?.scrollToEnd({ animated: false });
+    if (isFollowing) list.current?.scrollToEnd({ animated: false });
   }
 
   const { id, name, icon } = agent;
@@ -52,7 +53,11 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
     [id, name, icon],
   );
 
-  if (items.length === 0) return <EmptyThread agent={agent} pages={pages} />;
+  if (items.length === 0) {
+    // The list of a cleared thread starts again at its end, with no scroll event.
+    if (!isFollowing) setIsFollowing(true);
+    return <EmptyThread agent={agent} pages={pages} />;
+  }
   return (
     <View style={styles.container} onLayout={keepEndVisible}>
       <FlashList
@@ -64,9 +69,7 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
         renderItem={renderItem}
         drawDistance={500}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onScroll={({ nativeEvent }) => {
-          isFollowing.current = isNearEnd(nativeEvent);
-        }}
+        onScroll={({ nativeEvent }) => setIsFollowing(isNearEnd(nativeEvent))}
         onStartReached={pages.hasOlderPage ? pages.loadNextPage : undefined}
         onStartReachedThreshold={1}
         ListHeaderComponent={<OlderPageIndicator pages={pages} />}
@@ -74,6 +77,7 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {!isFollowing && <JumpToLatestButton onPress={() => list.current?.scrollToEnd({ animated: false })} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Linking, StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 
 import { spacing } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useSnackbar } from '@/hooks/use-overlays';
 import { isAllowedLink } from '@/utils/links';
 
+import { CodeBlock } from './CodeBlock';
 import { createMarkdownStyles } from './markdown-styles';
 
 /** Loads nothing from the network: an image's address could carry private text to a third party. */
@@ -26,6 +27,10 @@ class ReplyRenderer extends Renderer {
         {children}
       </Text>
     );
+  }
+
+  override code(code: string, language?: string, _style?: ViewStyle, textStyle?: TextStyle): ReactNode {
+    return <CodeBlock key={this.getKey()} code={code} language={language} textStyle={textStyle} />;
   }
 
   override image(_uri: string, alt = ''): ReactNode {

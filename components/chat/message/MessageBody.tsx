@@ -10,8 +10,13 @@ import { ToolCallChip } from './ToolCallChip';
 
 export function MessageBody({ message }: MessagePartProps): ReactElement {
   const { id, role, text, toolCall } = message;
-  // The key resets the chip's state when the list reuses this row for another message.
-  if (toolCall) return <ToolCallChip key={id} message={message} toolCall={toolCall} />;
+  const cards = <MessageCards message={message} />;
+  if (toolCall) {
+    // The card of an approval or a handoff follows its later state, which a chip cannot.
+    if (toolCall.status === 'approval_pending' || role === 'handoff') return cards;
+    // The key resets the chip's state when the list reuses this row for another message.
+    return <ToolCallChip key={id} message={message} toolCall={toolCall} />;
+  }
 
   function renderText(): ReactElement | null {
     if (text === '') return null;
@@ -26,8 +31,9 @@ export function MessageBody({ message }: MessagePartProps): ReactElement {
 
   return (
     <>
+      {role === 'handoff' && cards}
       {renderText()}
-      <MessageCards message={message} />
+      {role !== 'handoff' && cards}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { QueuedAttachments } from '@/components/attachments/QueuedAttachments';
 import { Button } from '@/components/common/Button';
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -23,6 +24,7 @@ export function QueuedMessageRow({ entry }: { entry: OutboxEntry<'message'> }): 
   return (
     <>
       <UserBubble text={entry.payload.text.slice(0, MAX_MESSAGE_LENGTH)} />
+      <QueuedAttachments entry={entry} />
       {entry.errorCode === null ? (
         <MessageCaption icon="clock-outline" text={t('pending')} isFromUser />
       ) : (

@@ -32,7 +32,7 @@ export function ThreadRow({ item, agentId, agentName, agentIcon }: ThreadRowProp
           </Text>
         </View>
       )}
-      {item.type === 'stored' && <MessageRow message={item.message} isLatest={item.isLatest} />}
+      {item.type === 'stored' && <MessageRow message={item.message} />}
       {item.type === 'streaming' && <StreamingRow agentId={agentId} messageId={item.messageId} />}
       {item.type === 'queued' && <QueuedMessageRow entry={item.entry} />}
     </View>

@@ -7,7 +7,7 @@ import { MessageCards } from '@/components/chat/cards/MessageCards';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { MONOSPACE_FONT, radius, spacing } from '@/constants/theme';
-import { useToolTitle, type ToolCall } from '@/hooks/chat/use-tool-title';
+import { useToolTitle, type ToolCall, type ToolStatus } from '@/hooks/chat/use-tool-title';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useErrorText } from '@/hooks/use-error-text';
 import type { MessagePublic } from '@/types/api.generated';
@@ -15,15 +15,15 @@ import { formatJson } from '@/utils/text';
 
 const MAX_DETAIL_LENGTH = 4_000;
 
-function StatusIcon({ status }: Pick<ToolCall, 'status'>): ReactElement {
+function StatusIcon({ status }: { status: ToolStatus }): ReactElement {
   const { colors } = useAppTheme();
   switch (status) {
     case 'running':
       return <ActivityIndicator color={colors.primary} />;
     case 'succeeded':
       return <Icon name="check-circle" size={18} color={colors.success} />;
-    case 'approval_pending':
-      return <Icon name="hand-back-right-outline" size={18} color={colors.warning} />;
+    case 'unknown':
+      return <Icon name="help-circle" size={18} color={colors.warning} />;
     default:
       return <Icon name="close-circle" size={18} color={colors.error} />;
   }
@@ -55,7 +55,9 @@ export function ToolCallChip({ message, toolCall }: ToolCallChipProps): ReactEle
   const { t } = useTranslation('chat');
   const { colors } = useAppTheme();
   const getErrorText = useErrorText();
-  const title = useToolTitle(toolCall);
+  const status = message.error?.code === 'outcome_unknown' ? 'unknown' : toolCall.status;
+  const title = useToolTitle(toolCall.name, status);
+  const errorColor = status === 'unknown' ? colors.warning : colors.error;
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -64,7 +66,7 @@ export function ToolCallChip({ message, toolCall }: ToolCallChipProps): ReactEle
         styles.chip,
         {
           backgroundColor: colors.surface,
-          borderColor: message.error ? colors.error : colors.outlineVariant,
+          borderColor: message.error ? errorColor : colors.outlineVariant,
         },
       ]}
     >
@@ -74,7 +76,7 @@ export function ToolCallChip({ message, toolCall }: ToolCallChipProps): ReactEle
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <StatusIcon status={toolCall.status} />
+        <StatusIcon status={status} />
         <Text variant="labelLarge" style={styles.title}>
           {title}
         </Text>
@@ -83,7 +85,7 @@ export function ToolCallChip({ message, toolCall }: ToolCallChipProps): ReactEle
       {(message.error || message.cards.length > 0 || isExpanded) && (
         <View style={styles.body}>
           {message.error && (
-            <Text variant="bodyMedium" style={[styles.reason, { color: colors.error }]}>
+            <Text variant="bodyMedium" style={[styles.reason, { color: errorColor }]}>
               {getErrorText(message.error.code)}
             </Text>
           )}

@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 import type { MarkedStyles } from 'react-native-marked';
 
-import { MONOSPACE_FONT, radius, spacing, type AppTheme } from '@/constants/theme';
+import { MONOSPACE_FONT, spacing, type AppTheme } from '@/constants/theme';
 
 export function createMarkdownStyles({ colors }: AppTheme): MarkedStyles {
   const text: TextStyle = { color: colors.onAgentBubble, fontSize: 15, lineHeight: 22 };
@@ -36,7 +36,6 @@ export function createMarkdownStyles({ colors }: AppTheme): MarkedStyles {
     h6: heading,
     codespan: { ...code, backgroundColor: colors.background },
     codeText: { ...code, lineHeight: 19 },
-    code: { padding: spacing.md, borderRadius: radius.code, backgroundColor: colors.background },
     blockquote: {
       opacity: 1,
       paddingLeft: spacing.md,

@@ -15,6 +15,7 @@ from deskmates.core.metrics import CONNECTED_SOCKETS
 from deskmates.core.resources import Resources
 from deskmates.core.schemas import ApiModel, InputModel
 from deskmates.core.settings import REDIS_TIMEOUT_SECONDS, Settings
+from deskmates.turns.deltas import DEVICE_CONNECTED
 from deskmates.turns.schemas import (
     ErrorAcknowledgement,
     MessageCancelAcknowledgement,
@@ -109,6 +110,7 @@ class RealtimeServer:
             raise socketio.exceptions.ConnectionRefusedError(error.message, error.model_dump()) from None
         await self.socket_server.save_session(socket_id, {"user_id": user_session.user_id})
         await self.socket_server.enter_room(socket_id, f"user:{user_session.user_id}")
+        self._resources.signals.send_signal(DEVICE_CONNECTED, str(user_session.user_id))
 
     async def _disconnect_session(self, session_id: str) -> None:
         for socket_id, _ in list(self.socket_server.manager.get_participants("/", f"session:{session_id}")):

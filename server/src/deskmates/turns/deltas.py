@@ -4,10 +4,14 @@ import asyncio
 from uuid import uuid4
 
 from deskmates.core.events import EventQueue
+from deskmates.core.signals import Signal
 from deskmates.turns.models import Turn
 from deskmates.turns.schemas import MessageDeltaEvent, MessageSnapshotEvent
 
 COALESCING_INTERVAL_SECONDS = 0.1
+
+# The key is the user's id.
+DEVICE_CONNECTED = Signal("device_connected")
 
 
 class DeltaStream:

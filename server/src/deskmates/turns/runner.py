@@ -7,6 +7,7 @@ from deskmates.core.background import PeriodicTask, TaskSet, defer_cancellation
 from deskmates.core.errors import convert_exception
 from deskmates.core.leases import LEASE_RENEWAL_INTERVAL_SECONDS, LeaseLostError
 from deskmates.turns.approvals import expire_approvals
+from deskmates.turns.deltas import DEVICE_CONNECTED
 from deskmates.turns.lifecycle import (
     TURN_CANCELLED,
     TURN_QUEUED,
@@ -29,6 +30,7 @@ class TurnRunner:
         self._dependencies = dependencies
         self._database = dependencies.resources.database
         self._tasks = TaskSet()
+        self._user_id_by_loop: dict[TurnLoop, str] = {}
         self._leases = LeaseHolder(self._database, Turn, recover_turn)
         self.periodic_tasks = [
             PeriodicTask(self._leases.maintain_leases, LEASE_RENEWAL_INTERVAL_SECONDS),
@@ -43,6 +45,7 @@ class TurnRunner:
         signals = self._dependencies.resources.signals
         signals.add_listener(TURN_QUEUED, lambda agent_id: self._start_next_turn(UUID(agent_id)))
         signals.add_listener(TURN_CANCELLED, self._leases.cancel_task)
+        signals.add_listener(DEVICE_CONNECTED, self._publish_snapshots)
 
     async def __aexit__(self, *_exception_info: object) -> None:
         await self._leases.stop_work(
@@ -56,6 +59,11 @@ class TurnRunner:
         for turn_id in await self._database.run_query(list_turns_to_cancel):
             self._leases.cancel_task(turn_id)
 
+    def _publish_snapshots(self, connected_user_id: str) -> None:
+        for loop, user_id in self._user_id_by_loop.items():
+            if user_id == connected_user_id:
+                loop.stream.publish_snapshot()
+
     def _start_next_turn(self, agent_id: UUID) -> None:
         self._tasks.start_task(self._run_next_turn(agent_id))
 
@@ -64,6 +72,7 @@ class TurnRunner:
         if turn is None:
             return
         loop = TurnLoop(self._dependencies, turn)
+        self._user_id_by_loop[loop] = str(turn.user_id)
         with self._leases.hold_lease(turn):
             try:
                 await loop.run_steps()
@@ -78,3 +87,5 @@ class TurnRunner:
                 raise
             except Exception as exception:
                 await defer_cancellation(loop.abort_turn(convert_exception(exception)))
+            finally:
+                del self._user_id_by_loop[loop]
