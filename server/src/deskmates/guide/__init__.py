@@ -1,0 +1,1 @@
+"""The built-in agent that explains the app."""
