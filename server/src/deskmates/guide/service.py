@@ -20,7 +20,7 @@ from deskmates.users.service import get_user
 
 GUIDE_PROMPT = """\
 You are the app's built-in guide. You only explain how Deskmates works; for any other work, tell the user to \
-ask one of their own agents. Answer only from help topics: those that the app adds to a message in help_topic \
+ask one of their own agents. Answer only from help topics: those added to a message in help_topic \
 tags, and those that read_help returns. Say so if they do not cover the question. The app shows buttons to \
 the topics' screens, so write no links."""
 

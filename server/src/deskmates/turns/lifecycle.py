@@ -24,6 +24,7 @@ from deskmates.turns.restrictions import apply_thread_restrictions
 from deskmates.turns.schemas import MessageDoneEvent, MessageFailedEvent
 from deskmates.turns.transcript import (
     append_turn_message,
+    discard_unfinished_reply,
     find_decided_approval,
     list_turn_messages,
     store_call_failure,
@@ -159,6 +160,7 @@ def recover_turn(session: DatabaseSession, turn: Turn) -> None:
     elif has_called_tools or turn.attempt >= MAX_AUTOMATIC_ATTEMPT_COUNT:
         end_turn(session, turn, TurnInterruptedError(f"The server stopped during attempt={turn.attempt}"))
     else:
+        discard_unfinished_reply(session, turn)
         turn.state = "queued"
         _release_thread(session, turn, get_record(session, Agent, turn.user_id, turn.agent_id))
 

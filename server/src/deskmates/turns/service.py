@@ -16,8 +16,8 @@ from deskmates.tools.types import TurnOrigin
 from deskmates.turns.lifecycle import TURN_CANCELLED, TURN_QUEUED, end_turn
 from deskmates.turns.models import Turn
 from deskmates.turns.schemas import MAX_MESSAGE_LENGTH, MessageSendRequest
-from deskmates.turns.transcript import append_turn_message, list_turn_messages
-from deskmates.users.records import delete_record, get_record
+from deskmates.turns.transcript import append_turn_message, discard_unfinished_reply, list_turn_messages
+from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
 
@@ -124,16 +124,14 @@ def retry_turn(session: DatabaseSession, user_id: UUID, turn_id: UUID) -> None:
             f"turn_id={turn_id} has state={turn.state}; only a failed turn can be retried"
         )
     agent = get_active_agent(session, user_id, turn.agent_id)
+    discard_unfinished_reply(session, turn)
     messages = _list_uncleared_messages(session, turn)
     # The failed attempt or a later turn may already have done what was asked.
     has_side_effects = any(message.tool_effect in ("write", "external") for message in messages)
     turn.requires_confirmation |= has_side_effects or _has_later_turn(session, turn)
     turn.sequence = allocate_sequence(agent)
     for message in messages:
-        if message.role == "agent" and message.status == "failed":
-            delete_record(session, message)
-        else:
-            message.turn_sequence = turn.sequence
+        message.turn_sequence = turn.sequence
     turn.state = "queued"
     turn.is_cancel_requested = False
     session.send_signal(TURN_QUEUED, turn.agent_id)

@@ -1,6 +1,7 @@
 """The messages that a turn writes."""
 
 from collections.abc import Sequence
+from itertools import takewhile
 from typing import Any
 from uuid import UUID
 
@@ -19,7 +20,7 @@ from deskmates.tools.types import ToolResult
 from deskmates.turns.models import Approval, Turn
 from deskmates.turns.restrictions import require_confirmation_in_next_turn
 from deskmates.turns.schemas import ToolCallEvent
-from deskmates.users.records import find_record, get_record, save_record
+from deskmates.users.records import delete_record, find_record, get_record, save_record
 
 
 def append_turn_message(
@@ -42,6 +43,12 @@ def append_turn_message(
 def list_turn_messages(session: DatabaseSession, turn: Turn) -> Sequence[Message]:
     statement = select(Message).filter_by(agent_id=turn.agent_id, turn_sequence=turn.sequence)
     return session.exec(statement.order_by(col(Message.sequence))).all()
+
+
+def discard_unfinished_reply(session: DatabaseSession, turn: Turn) -> None:
+    """Delete the text after the turn's last call. A model rejects a history that ends with its own text."""
+    for message in takewhile(lambda item: item.role == "agent", reversed(list_turn_messages(session, turn))):
+        delete_record(session, message)
 
 
 def publish_tool_call(session: DatabaseSession, turn: Turn, message: Message) -> None:
