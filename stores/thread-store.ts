@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { MessageDeltaEvent, MessagePublic } from '@/types/api.generated';
+import type { MessageDeltaEvent, MessagePublic, MessageSnapshotEvent } from '@/types/api.generated';
 
 /** What the socket last said about the running turn, as of the message numbered `sequence`. */
 export interface TurnUpdate {
@@ -24,6 +24,7 @@ export interface ThreadState {
   addMessages(messages: MessagePublic[]): void;
   addPage(agentId: string, messages: MessagePublic[], olderCursor: string | null): void;
   appendDelta(delta: MessageDeltaEvent): void;
+  restoreStream(snapshot: MessageSnapshotEvent): void;
   clearStreams(agentId: string): void;
   updateTurn(agentId: string, turnUpdate: TurnUpdate): void;
   dropMessages(agentId: string, shouldDrop: (message: MessagePublic) => boolean): void;
@@ -87,6 +88,13 @@ export function createThreadStore(): StoreApi<ThreadState> {
           const extendedStream = { text: stream.text + text, nextSequence: sequence + 1 };
           return { ...thread, streams: { ...thread.streams, [messageId]: extendedStream } };
         }),
+
+      restoreStream: ({ agentId, messageId, nextSequence, text }) =>
+        updateThread(agentId, (thread) =>
+          thread.messages.some(({ id }) => id === messageId)
+            ? thread
+            : { ...thread, streams: { ...thread.streams, [messageId]: { text, nextSequence } } },
+        ),
 
       clearStreams: (agentId) => updateThread(agentId, (thread) => ({ ...thread, streams: {} })),
 

@@ -1,9 +1,7 @@
 import type { ApprovalField, ApprovalPublic } from '@/types/api.generated';
 
 export type ApprovalStatus =
-  | ApprovalPublic['state']
-  | NonNullable<ApprovalPublic['outcome']>
-  | 'running';
+  ApprovalPublic['state'] | NonNullable<ApprovalPublic['outcome']> | 'running';
 
 /** Combines the decision and the outcome. A job reports its own outcome, so it stays `approved`. */
 export function getApprovalStatus({ state, outcome, jobId }: ApprovalPublic): ApprovalStatus {

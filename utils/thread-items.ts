@@ -7,7 +7,6 @@ export type ThreadItem = { key: string } & (
       message: MessagePublic;
       showsDay: boolean;
       showsAuthor: boolean;
-      isLatest: boolean;
     }
   // A null `messageId` is a running turn that has produced no text yet.
   | { type: 'streaming'; messageId: string | null; showsAuthor: boolean }
@@ -37,20 +36,21 @@ export function buildThreadItems(content: ThreadContent): ThreadItem[] {
 
   for (const message of messages) {
     const isFromUser = message.role === 'user';
+    // A handoff message without a call was written by another agent.
+    const isFromAgent = !isFromUser && (message.role !== 'handoff' || message.toolCall !== null);
     const key = (isFromUser && message.clientMessageId) || message.id;
     const calendarDate = getCalendarDate(message.createdAt);
     const showsDay = calendarDate !== previousDate;
-    const showsAuthor = !isFromUser && (showsDay || !isAfterAgentRow);
+    const showsAuthor = isFromAgent && (showsDay || !isAfterAgentRow);
     items.push({
       type: 'stored',
       key,
       message,
       showsDay,
       showsAuthor,
-      isLatest: message === messages.at(-1),
     });
     previousDate = calendarDate;
-    isAfterAgentRow = !isFromUser;
+    isAfterAgentRow = isFromAgent;
   }
 
   for (const messageId of streamIds.length === 0 && isTurnRunning ? [null] : streamIds) {

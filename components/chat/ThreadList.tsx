@@ -77,7 +77,9 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {!isFollowing && <JumpToLatestButton onPress={() => list.current?.scrollToEnd({ animated: false })} />}
+      {!isFollowing && (
+        <JumpToLatestButton onPress={() => list.current?.scrollToEnd({ animated: false })} />
+      )}
     </View>
   );
 }

@@ -1,11 +1,13 @@
 // Each export is an i18next namespace. In alphabetical order.
 export { activity } from './activity';
 export { agents } from './agents';
+export { approvals } from './approvals';
 export { auth } from './auth';
 export { browsing } from './browsing';
 export { chat } from './chat';
 export { common } from './common';
 export { files } from './files';
+export { handoffs } from './handoffs';
 export { images } from './images';
 export { maps } from './maps';
 export { models } from './models';

@@ -1,8 +1,8 @@
 import { MESSAGE_PAGE_SIZE } from '@/constants/limits';
 import type { Account } from '@/services/account/account';
-import { dropClearedMessages } from '@/services/sync/apply-changes';
+import { applyServerChanges, dropClearedMessages } from '@/services/sync/apply-changes';
 import type { ResponseBody } from '@/types/api';
-import type { MessageCancelRequest } from '@/types/api.generated';
+import type { AgentPublic, MessageCancelRequest } from '@/types/api.generated';
 
 type MessagePage = ResponseBody<'/agents/{agent_id}/messages', 'get'>;
 
@@ -31,6 +31,11 @@ export async function loadNewestPage(account: Account, agentId: string): Promise
   const page = await loadPage(account, agentId);
   page.items.forEach(({ id }) => staleIds.delete(id));
   dropMessages(agentId, ({ id }) => staleIds.has(id));
+}
+
+export async function clearThread(account: Account, agentId: string): Promise<void> {
+  const { data } = await account.api.delete<AgentPublic>(`/agents/${agentId}/messages`);
+  applyServerChanges(account, { agents: [data] });
 }
 
 export async function retryTurn(account: Account, turnId: string): Promise<void> {

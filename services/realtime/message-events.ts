@@ -17,7 +17,10 @@ export function handleMessageSnapshot(account: Account, snapshot: MessageSnapsho
   account.threads.getState().restoreStream(snapshot);
 }
 
-export function handleStoredMessage(account: Account, { message }: ToolCallEvent | HandoffResultEvent): void {
+export function handleStoredMessage(
+  account: Account,
+  { message }: ToolCallEvent | HandoffResultEvent,
+): void {
   applyServerChanges(account, { messages: [message] });
 }
 

@@ -52,7 +52,9 @@ describe('approval card', () => {
 
   test('expands to the end of a long text', async () => {
     const value = `${'word '.repeat(4_000)}last line`;
-    await applyChange(() => updateApproval({ fields: [{ name: 'request', value, editable: false }] }));
+    await applyChange(() =>
+      updateApproval({ fields: [{ name: 'request', value, editable: false }] }),
+    );
 
     await press('Show the full text');
 

@@ -108,7 +108,9 @@ test('fault 18: a reply goes on streaming after a reconnection and is shown once
   await emit('message:snapshot', { nextSequence: 2, text: 'One two' });
   await emit('message:delta', { sequence: 2, text: ' three' });
   expect(screen.getByText('One two three')).toBeOnTheScreen();
-  await applyChange(() => app.server.endTurn(agent.id, { id: 'reply', text: 'One two three four' }));
+  await applyChange(() =>
+    app.server.endTurn(agent.id, { id: 'reply', text: 'One two three four' }),
+  );
 
   expect(screen.getByText(/One/)).toHaveTextContent('One two three four');
   expect(screen.queryByLabelText('Writing a reply')).toBeNull();
@@ -149,7 +151,11 @@ describe('failed tool chip', () => {
   });
 
   test('does not call an unknown outcome a failure', async () => {
-    await openThreadWith({ role: 'tool', toolCall, error: { code: 'outcome_unknown', message: '' } });
+    await openThreadWith({
+      role: 'tool',
+      toolCall,
+      error: { code: 'outcome_unknown', message: '' },
+    });
 
     expect(await screen.findByText('May have been sent: send letter')).toBeOnTheScreen();
   });
@@ -160,7 +166,9 @@ test('"Asked [agent]" opens the other thread', async () => {
   await openThreadWith({
     role: 'handoff',
     toolCall: { name: 'create_handoff', arguments: '{}', status: 'succeeded', result: '' },
-    cards: [{ kind: 'handoff', relation: 'target', agentId: target.id, agentName: 'Mia', jobId: 'job' }],
+    cards: [
+      { kind: 'handoff', relation: 'target', agentId: target.id, agentName: 'Mia', jobId: 'job' },
+    ],
   });
 
   await press('Asked Mia');

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { ConfirmationSection } from '@/components/approvals/ConfirmationSection';
 import { TokenLimitSection } from '@/components/usage/TokenLimitSection';
 import { AgentVoiceSection } from '@/components/voice/AgentVoiceSection';
 import type { AgentPublic } from '@/types/api.generated';
@@ -21,4 +22,5 @@ export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
   InstructionsSection,
   AgentVoiceSection,
   TokenLimitSection,
+  ConfirmationSection,
 ];

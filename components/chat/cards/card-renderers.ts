@@ -8,6 +8,8 @@ import { ImageCardView } from '@/components/images/ImageCardView';
 import { MapCardView } from '@/components/maps/MapCardView';
 import type { MessagePublic } from '@/types/api.generated';
 
+import { ApprovalCardView } from './ApprovalCardView';
+import { HandoffCardView } from './HandoffCardView';
 import { NoteCardView } from './NoteCardView';
 import { ReminderCardView } from './ReminderCardView';
 import { RoutineCardView } from './RoutineCardView';
@@ -24,8 +26,10 @@ export interface CardProps<Kind extends CardKind = CardKind> {
 
 /** A card whose kind has no renderer is not shown, so a newer server breaks no older app. */
 export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind>> } = {
+  approval: ApprovalCardView,
   browse: BrowseCardView,
   browsing_failure: BrowsingFailureCardView,
+  handoff: HandoffCardView,
   image: ImageCardView,
   map: MapCardView,
   monitor: MonitorCardView,

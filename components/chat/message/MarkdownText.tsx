@@ -29,7 +29,12 @@ class ReplyRenderer extends Renderer {
     );
   }
 
-  override code(code: string, language?: string, _style?: ViewStyle, textStyle?: TextStyle): ReactNode {
+  override code(
+    code: string,
+    language?: string,
+    _style?: ViewStyle,
+    textStyle?: TextStyle,
+  ): ReactNode {
     return <CodeBlock key={this.getKey()} code={code} language={language} textStyle={textStyle} />;
   }
 

@@ -4,13 +4,11 @@ import { MessageAttachments } from '@/components/attachments/MessageAttachments'
 import type { MessagePublic } from '@/types/api.generated';
 
 import { MessageBody } from './MessageBody';
-import { MessageTime } from './MessageTime';
+import { MessageFooter } from './MessageFooter';
 import { TurnFailure } from './TurnFailure';
 
 export interface MessagePartProps {
   message: MessagePublic;
-  /** Whether no stored message follows this one. */
-  isLatest: boolean;
 }
 
 /** The parts of a stored message. A part renders null for the messages it does not apply to. */
@@ -19,5 +17,5 @@ export const MESSAGE_PARTS: ComponentType<MessagePartProps>[] = [
   MessageBody,
   MessageAttachments,
   TurnFailure,
-  MessageTime,
+  MessageFooter,
 ];

@@ -15,6 +15,7 @@ from deskmates.core.hooks import Hook
 from deskmates.core.resources import Resources
 from deskmates.documents.feature import create_documents_feature
 from deskmates.feature import Feature
+from deskmates.guide.feature import create_guide_feature
 from deskmates.handoffs.feature import create_handoffs_feature
 from deskmates.images.feature import create_images_feature
 from deskmates.integrations.feature import create_integrations_feature
@@ -79,6 +80,7 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_browsing_feature(resources, model_access),
         create_images_feature(resources),
         create_handoffs_feature(resources),
+        create_guide_feature(),
         create_integrations_feature(resources),
         create_billing_feature(resources),
         create_admin_feature(),
