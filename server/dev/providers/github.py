@@ -77,7 +77,7 @@ class FakeGitHub(FakeApi):
         for title in ("The menu overlaps the logo", "Add opening hours", "Fix the contact form"):
             self._add_issue({"title": title, "body": "Seen on a small phone."})
         pull_request = _fill_fields("url html_url diff_url patch_url", None)
-        self._add_issue({"title": "Update the README", "body": None, "pull_request": pull_request})
+        self._add_issue({"title": "Update the README", "body": "", "pull_request": pull_request})
 
     def _add_issue(self, fields: JsonObject) -> JsonObject:
         number = self.allocate_number()

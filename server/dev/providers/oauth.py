@@ -92,7 +92,9 @@ class FakeOAuth(FakeApi):
     @route("POST", "https://api.notion.com/v1/oauth/token", is_public=True)
     def issue_notion_tokens(self, request: FakeRequest) -> object:
         if not (tokens := self._issue_tokens(request)):
-            return FakeResponse(400, {"error": "invalid_grant"})
+            return FakeResponse(
+                400, {"object": "error", "status": 400, "code": "invalid_grant", "message": ""}
+            )
         return {name: tokens[name] for name in ("access_token", "refresh_token", "token_type")} | {
             "bot_id": WORKSPACE_ID,
             "workspace_id": WORKSPACE_ID,

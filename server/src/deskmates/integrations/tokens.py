@@ -41,8 +41,8 @@ def decrypt_credentials(vault: Vault, ciphertext: str) -> Credentials:
 
 
 def _parse_token_failure(response: HttpResponse) -> Failure | None:
-    # GitHub and Slack report errors with status 200.
-    error_code = response.json.get("error")
+    # GitHub and Slack report errors with status 200, and Notion names the field `code`.
+    error_code = response.json.get("error") or response.json.get("code")
     if response.status < 300 and not error_code:
         return None
     if error_code in INVALID_GRANT_CODES:
