@@ -69,8 +69,6 @@ export async function sendUpload(account: Account, payload: UploadPayload): Prom
     const { data } = await runWithStallTimeout(
       ({ signal, restartTimeout }) =>
         account.api.post<AttachmentPublic>('/attachments', form, {
-          // Without this header axios sets a URL-encoded type, which Android refuses for a form.
-          headers: { 'Content-Type': 'multipart/form-data' },
           timeout: 0,
           signal,
           onUploadProgress({ progress = 0 }) {
