@@ -27,6 +27,9 @@ export interface SpeechService {
   stopSpeaking(): Promise<void>;
 }
 
+// iOS lists its legacy voices, mostly sound effects such as "Bells", under this prefix.
+const NOVELTY_VOICE_PREFIX = 'com.apple.speech.synthesis.voice.';
+
 // Changes to the audio session are asynchronous and must not overtake each other.
 const runSerially = createSerialQueue();
 const queuedUtterances = new Set<symbol>();
@@ -67,11 +70,13 @@ async function startUtterance(text: string, { locale, voiceId }: SpeechOptions):
 export const deviceSpeech: SpeechService = {
   async listVoices() {
     const voices = await Speech.getAvailableVoicesAsync();
-    return voices.map(({ identifier, name, language }) => ({
-      id: identifier,
-      name: name === identifier ? null : name,
-      locale: language,
-    }));
+    return voices
+      .filter(({ identifier }) => !identifier.startsWith(NOVELTY_VOICE_PREFIX))
+      .map(({ identifier, name, language }) => ({
+        id: identifier,
+        name: name === identifier ? null : name,
+        locale: language,
+      }));
   },
 
   queueText(text, options) {
