@@ -1,5 +1,6 @@
 export const MAX_FILE_BYTES = 25 * 2 ** 20;
 export const MAX_MESSAGE_ATTACHMENT_COUNT = 10;
+export const MAX_NOTE_PHOTO_COUNT = 50;
 
 export const JPEG_MIME = 'image/jpeg';
 export const PNG_MIME = 'image/png';

@@ -136,3 +136,16 @@ test('an updated spreadsheet is one file with two versions', async ({ page, take
   await expect(getButton(page, /^Delete version/)).toHaveCount(2);
   await takeScreenshots('file-versions');
 });
+
+test('a photo taken for a new note is saved with it', async ({ page, user, takeScreenshots }) => {
+  await page.goto('/notes/new');
+  await getField(page, 'Title').fill('Expenses');
+
+  for (const name of ['Add photos', 'Camera', 'Take photo', 'Use photo'])
+    await getButton(page, name).click();
+
+  await expect
+    .poll(async () => (await user.api.get('/notes')).json())
+    .toMatchObject({ items: [{ title: 'Expenses', photoIds: [expect.any(String)] }] });
+  await takeScreenshots('note-photos');
+});

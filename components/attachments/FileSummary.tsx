@@ -14,13 +14,20 @@ interface FileSummaryProps {
   state: AttachmentState;
   /** An extra line of detail. */
   caption?: string;
+  /** Labels version 1 too, for a list that holds later ones. */
+  showsFirstVersion?: boolean;
   trailing?: ReactNode;
 }
 
 /** A file's thumbnail, name and state, in one row. */
-export function FileSummary({ state, caption, trailing }: FileSummaryProps): ReactElement {
+export function FileSummary({
+  state,
+  caption,
+  showsFirstVersion,
+  trailing,
+}: FileSummaryProps): ReactElement {
   const { colors } = useAppTheme();
-  const { name, detail } = useAttachmentTexts(state);
+  const { name, detail } = useAttachmentTexts(state, showsFirstVersion);
   const color = state.status === 'failed' ? colors.error : colors.onSurfaceVariant;
 
   return (

@@ -42,6 +42,7 @@ function FileVersions({ file }: { file: VersionedFile }): ReactElement {
         <FileSummary
           state={{ status: 'stored', file: attachment }}
           caption={formatDateTime(attachment.createdAt)}
+          showsFirstVersion={hasEarlierVersions}
           trailing={hasEarlierVersions && deleteButton}
         />
         <FileActionBar attachment={attachment} />

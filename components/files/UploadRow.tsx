@@ -8,15 +8,15 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/constants/theme';
 import { useAttachment } from '@/hooks/attachments/use-attachment';
-import { useDiscardAttachment, useIsInQueuedMessage } from '@/hooks/attachments/use-uploads';
+import { useDiscardAttachment, useHasQueuedDependent } from '@/hooks/attachments/use-uploads';
 import type { UploadPayload } from '@/services/outbox/attachment-handlers';
 
-/** A file that is still only on this device. One in a queued message is removed in its thread. */
+/** A file that is still only on this device. One in a message or note is removed there. */
 export function UploadRow({ upload }: { upload: UploadPayload }): ReactElement {
   const { t } = useTranslation('files');
   const state = useAttachment(upload.id);
   const discardAttachment = useDiscardAttachment(upload.id);
-  const canRemove = !useIsInQueuedMessage(upload.id) && state.status === 'failed';
+  const canRemove = !useHasQueuedDependent(upload.id) && state.status === 'failed';
   const removeButton = (
     <IconButton
       icon="close"

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native-paper';
 
-import { ListRow } from '@/components/common/ListRow';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { tints } from '@/constants/theme';
 import { usePreference } from '@/hooks/use-preferences';
 
@@ -10,12 +9,13 @@ export function ReadAloudRow(): ReactElement {
   const { t } = useTranslation('voice');
   const [isOn, setIsOn] = usePreference('readsRepliesAloud');
   return (
-    <ListRow
+    <SwitchRow
       icon="volume-high"
       tint={tints.green}
       title={t('readAloud')}
       description={t('readAloudHint')}
-      trailing={<Switch aria-label={t('readAloud')} value={isOn} onValueChange={setIsOn} />}
+      value={isOn}
+      onValueChange={setIsOn}
     />
   );
 }

@@ -27,7 +27,7 @@ interface AttachOptions {
   queueKey: string;
   attachedCount: number;
   maxCount: number;
-  onAttach: (attachmentId: string) => void;
+  onAttach: (attachmentId: string) => void | Promise<void>;
 }
 
 /** Returns a function that opens the menu of sources and queues the upload of each chosen file. */
@@ -66,7 +66,7 @@ export function useAttach({
     const reasons: string[] = files.length > remainingCount ? [limitText] : [];
     for (const file of files.slice(0, remainingCount)) {
       try {
-        onAttach(await queueUpload(account, file, queueKey));
+        await onAttach(await queueUpload(account, file, queueKey));
       } catch (error) {
         logUnexpectedError(error);
         reasons.push(

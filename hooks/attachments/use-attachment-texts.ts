@@ -6,7 +6,10 @@ import { formatFileSize, getFileCategory } from '@/utils/files';
 import type { AttachmentState } from './use-attachment';
 
 /** Returns a file's name and one line about it: its type, size and version, or its state. */
-export function useAttachmentTexts(state: AttachmentState): { name: string; detail: string } {
+export function useAttachmentTexts(
+  state: AttachmentState,
+  showsFirstVersion = false,
+): { name: string; detail: string } {
   const { t } = useTranslation('files');
   const language = useLanguage();
   const name = state.file?.fileName ?? t('categories.other');
@@ -21,7 +24,7 @@ export function useAttachmentTexts(state: AttachmentState): { name: string; deta
     t(`categories.${getFileCategory(mime)}`),
     pageCount !== null && t('pageCount', { count: pageCount }),
     formatFileSize(sizeBytes, language),
-    version > 1 && t('version', { version }),
+    (version > 1 || showsFirstVersion) && t('version', { version }),
   ];
   return { name, detail: details.filter(Boolean).join(' · ') };
 }

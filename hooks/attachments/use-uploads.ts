@@ -7,7 +7,7 @@ import { useAction, type Action } from '@/hooks/use-action';
 import { defineAccountScoped } from '@/services/account/account-scoped';
 import {
   discardAttachment,
-  getMessageAttachmentIds,
+  getReferencedAttachmentIds,
   isPermanentUploadError,
   listUploads,
   type UploadEntry,
@@ -53,9 +53,9 @@ export function useFailedUploads(attachmentIds: readonly string[]): FailedUpload
   });
 }
 
-export function useIsInQueuedMessage(attachmentId: string): boolean {
+export function useHasQueuedDependent(attachmentId: string): boolean {
   return useStore(useAccount().outbox.store, ({ entries }) =>
-    entries.flatMap(getMessageAttachmentIds).includes(attachmentId),
+    entries.flatMap(getReferencedAttachmentIds).includes(attachmentId),
   );
 }
 

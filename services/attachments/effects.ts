@@ -3,7 +3,7 @@ import type { OutboxEntry } from '@/services/outbox/outbox';
 import { logUnexpectedError } from '@/utils/app-error';
 
 import { getActiveUploads, getUploadPath } from './upload-transfer';
-import { discardAttachment, getMessageAttachmentIds, listUploads } from './uploads';
+import { discardAttachment, getReferencedAttachmentIds, listUploads } from './uploads';
 
 /** Removes files that the app stored but did not queue or clean up before it was killed. */
 async function removeOrphanedUploads(account: Account): Promise<void> {
@@ -23,15 +23,14 @@ async function cleanUpRemovedEntry(account: Account, entry: OutboxEntry): Promis
     await account.services.files.removeUpload(getUploadPath(account, entry.payload.id));
     return;
   }
-  const referencedIds = account.outbox.entries.flatMap(getMessageAttachmentIds);
-  const releasedIds = getMessageAttachmentIds(entry).filter((id) => !referencedIds.includes(id));
-  for (const { payload, errorCode } of listUploads(account.outbox.entries)) {
-    if (errorCode !== null && releasedIds.includes(payload.id))
-      await discardAttachment(account, payload.id);
+  const referencedIds = account.outbox.entries.flatMap(getReferencedAttachmentIds);
+  const releasedIds = getReferencedAttachmentIds(entry).filter((id) => !referencedIds.includes(id));
+  for (const { payload } of listUploads(account.outbox.entries)) {
+    if (releasedIds.includes(payload.id)) await discardAttachment(account, payload.id);
   }
 }
 
-/** Keeps a stored file exactly as long as its upload is queued, and a failed upload as its message. */
+/** Removes a file when its upload leaves the outbox, and an upload when its last dependent does. */
 export function maintainUploads(account: Account): () => void {
   removeOrphanedUploads(account).catch(logUnexpectedError);
   const unsubscribe = account.outbox.store.subscribe(({ entries }, previousState) => {

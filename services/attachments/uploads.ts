@@ -31,8 +31,10 @@ export function findUpload(entries: OutboxEntry[], attachmentId: string): Upload
   return listUploads(entries).find(({ payload }) => payload.id === attachmentId);
 }
 
-export function getMessageAttachmentIds(entry: OutboxEntry): string[] {
-  return (entry.kind === 'message' && entry.payload.attachmentIds) || [];
+export function getReferencedAttachmentIds(entry: OutboxEntry): string[] {
+  if (entry.kind === 'message') return entry.payload.attachmentIds ?? [];
+  const photoIds = entry.kind === 'edit' && entry.payload.fields.photoIds;
+  return Array.isArray(photoIds) ? photoIds : [];
 }
 
 /** Whether sending the same file again cannot succeed. */

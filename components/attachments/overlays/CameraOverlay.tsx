@@ -61,6 +61,7 @@ export function CameraOverlay({
     <MediaFrame
       title={t('attach.sources.camera')}
       actions={!photo && settings}
+      backgroundColor={mediaColors.background}
       onClose={() => onClose(null)}
     >
       <View style={styles.viewport}>

@@ -63,6 +63,7 @@ export function Lightbox({ attachmentId, caption, onClose }: LightboxProps): Rea
     <MediaFrame
       title={caption ?? name}
       actions={image && <ImageActions image={image} />}
+      backgroundColor={mediaColors.backdrop}
       onClose={onClose}
     >
       <ZoomableView>

@@ -13,12 +13,19 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 interface MediaFrameProps {
   title: string;
   actions: ReactNode;
+  backgroundColor: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A full-screen layer that is dark in both themes, with a top bar. */
-export function MediaFrame({ title, actions, onClose, children }: MediaFrameProps): ReactElement {
+export function MediaFrame({
+  title,
+  actions,
+  backgroundColor,
+  onClose,
+  children,
+}: MediaFrameProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useBackHandler(true, onClose);
@@ -32,8 +39,7 @@ export function MediaFrame({ title, actions, onClose, children }: MediaFrameProp
       onAccessibilityEscape={() => onClose()}
       style={[
         StyleSheet.absoluteFill,
-        styles.layer,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
+        { backgroundColor, paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
       <StatusBar style="light" />
@@ -55,7 +61,6 @@ export function MediaFrame({ title, actions, onClose, children }: MediaFrameProp
 }
 
 const styles = StyleSheet.create({
-  layer: { backgroundColor: mediaColors.background },
   bar: {
     minHeight: 64,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { UploadFailures } from '@/components/attachments/UploadFailures';
@@ -8,6 +8,7 @@ import type { ComposerPartProps } from './composer-parts';
 import { DraftFilePill } from './DraftFilePill';
 
 export function DraftAttachments({ draft, updateDraft }: ComposerPartProps): ReactElement | null {
+  const pillList = useRef<ScrollView>(null);
   if (draft.attachmentIds.length === 0) return null;
 
   function removeFromDraft(removedId: string): void {
@@ -22,7 +23,9 @@ export function DraftAttachments({ draft, updateDraft }: ComposerPartProps): Rea
         <UploadFailures attachmentIds={draft.attachmentIds} bannerStyle={styles.banner} />
       </ScrollView>
       <ScrollView
+        ref={pillList}
         horizontal
+        onContentSizeChange={() => pillList.current?.scrollToEnd()}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.pills}
