@@ -34,7 +34,8 @@ export const tints = {
 
 /** Colours of the image viewer, the camera and labels on images, which are dark in both themes. */
 export const mediaColors = {
-  background: 'rgba(0, 0, 0, 0.95)',
+  background: '#000000',
+  backdrop: 'rgba(0, 0, 0, 0.95)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   foreground: '#FFFFFF',
 } as const;

@@ -1,10 +1,9 @@
+import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { Asset } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import { AppError } from '@/utils/app-error';
 
@@ -40,7 +39,6 @@ export interface FileService {
 
 const UPLOAD_DIRECTORY = 'uploads';
 const DOWNLOAD_DIRECTORY = 'downloads';
-const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 const getUploadFile = (path: string): File => new File(Paths.document, UPLOAD_DIRECTORY, path);
 const getDownloadFile = (path: string): File => new File(Paths.cache, DOWNLOAD_DIRECTORY, path);
@@ -59,19 +57,13 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-function shareFile({ uri, mime, fileName }: LocalFile): Promise<void> {
-  return shareAsync(uri, { mimeType: mime, dialogTitle: fileName });
-}
-
-async function startViewIntent({ uri, mime }: LocalFile): Promise<void> {
+/** Opens Quick Look on iOS, and the user's app for the type on Android. */
+async function openFile({ uri, mime }: LocalFile): Promise<void> {
   try {
-    await startActivityAsync('android.intent.action.VIEW', {
-      data: new File(uri).contentUri,
-      type: mime,
-      flags: FLAG_GRANT_READ_URI_PERMISSION,
-    });
+    await viewDocument({ uri, mimeType: mime });
   } catch (error) {
-    throw new AppError({ code: 'no_app_for_file', message: `mime=${mime}: ${String(error)}` });
+    if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) throw error;
+    throw new AppError({ code: 'no_app_for_file', message: `No app opens mime=${mime}` });
   }
 }
 
@@ -111,9 +103,9 @@ export const deviceFiles: FileService = {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
-  // On iOS the share sheet is the system's list of the apps that can open a file.
-  openFile: Platform.OS === 'android' ? startViewIntent : shareFile,
-  shareFile,
+  openFile,
+  shareFile: ({ uri, mime, fileName }) =>
+    shareAsync(uri, { mimeType: mime, dialogTitle: fileName }),
   async saveToPhotos({ uri }) {
     await Asset.create(uri);
   },
