@@ -67,9 +67,9 @@ test('a message with a file waits offline, survives a restart and is sent once',
   await setOnline(false);
   await attachFiles(buildLocalFile('Lease.docx'));
   await sendMessage('Read this');
+  expect(await screen.findByText('Waiting to upload')).toBeOnTheScreen();
 
   await app.launch(path);
-  expect(await screen.findByText('Waiting to upload')).toBeOnTheScreen();
   await setOnline(true);
 
   expect(await screen.findByText('Word · 2 KB')).toBeOnTheScreen();

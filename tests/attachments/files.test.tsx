@@ -77,6 +77,19 @@ describe('a file card', () => {
   });
 });
 
+test('a reply is exported to a PDF that opens', async () => {
+  const app = new TestApp();
+  const { agent } = serveAttachments(app.server);
+  const reply = app.server.addMessage(agent.id, { text: 'Here is the plan.' });
+  app.server.onRequest(`POST /messages/${reply.id}/pdf`, () => buildAttachment('Plan.pdf'));
+  await app.open(`/agents/${agent.id}`);
+
+  await press('Export reply as PDF');
+  await press('Open PDF');
+
+  expect(app.services.files.openFile.mock.calls).toMatchObject([[{ fileName: 'Plan.pdf' }]]);
+});
+
 describe('an image', () => {
   test('loads its preview with the session', async () => {
     const { attachment, expectedHeaders } = await openToolResult('Chart.png');
