@@ -27,4 +27,4 @@ class Notification(OwnedRecord, table=True):
     due_at: datetime | None = Field(default=None, index=True)
     attempt_count: int = 0
     # The devices that a further attempt leaves out.
-    completed_device_ids: list[str] = Field(default_factory=list, sa_type=JSON)
+    completed_device_ids: list[str] = Field(default=[], sa_type=JSON)
