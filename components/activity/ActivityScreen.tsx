@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NeedsYouSection } from '@/components/approvals/NeedsYouSection';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
@@ -16,6 +17,7 @@ export function ActivityScreen({ tabName }: { tabName?: string }): ReactElement 
   return (
     <Screen title={getText('activity:title')}>
       <PermissionBanner style={styles.section} />
+      <NeedsYouSection />
       <View style={styles.section}>
         <SegmentedTabs
           tabs={ACTIVITY_TABS.map(({ name, labelKey }) => ({

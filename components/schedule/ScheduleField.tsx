@@ -112,15 +112,15 @@ export function ScheduleField({
             onChange={(value) => updateSchedule({ monthDay: value })}
           />
         )}
-        <DateRow
-          title={t(frequency === 'once' ? 'date' : 'startDate')}
-          value={date}
-          onChange={(value) => updateSchedule({ date: value })}
-        />
         <TimeRow
           title={t('time')}
           value={schedule.time}
           onChange={(time) => updateSchedule({ time })}
+        />
+        <DateRow
+          title={t(frequency === 'once' ? 'date' : 'startDate')}
+          value={date}
+          onChange={(value) => updateSchedule({ date: value })}
         />
         {hasEditableRule && (
           <SwitchRow

@@ -1,6 +1,6 @@
 import type { Account } from '@/services/account/account';
 import { requireUploads } from '@/services/attachments/uploads';
-import { getErrorCode } from '@/utils/app-error';
+import { AppError, getErrorCode } from '@/utils/app-error';
 import { getRecordQueueKey } from '@/utils/queue-keys';
 import { recordEditSchema, type RecordEdit } from '@/utils/record-edits';
 
@@ -30,6 +30,12 @@ async function isRecordDeleted(account: Account, edit: RecordEdit, code: string)
 
   // An update also gets `not_found` for a missing photo, or after its creation was rejected.
   await account.sync.pull();
+  if (account.connection.getState().hasSyncFailed) {
+    throw new AppError({
+      code: 'server_unreachable',
+      message: `recordId=${edit.recordId}: sync failed`,
+    });
+  }
   const isCreationQueued = account.outbox.entries.some(
     ({ kind, payload }) =>
       kind === 'edit' && payload.recordId === edit.recordId && payload.operation === 'create',

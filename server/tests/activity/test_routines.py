@@ -273,3 +273,14 @@ async def test_routine_inherits_the_confirmation_requirement_of_a_handoff(
         lambda session: session.exec(select(Turn).filter_by(origin="routine")).one()
     )
     assert turn.requires_confirmation == requires_confirmation
+
+
+async def test_routine_waits_for_the_quota_reset_with_one_push(server, user, agent, settings, push_server):
+    settings.rate_limits_enabled, settings.daily_token_quota_free = True, 0
+    await create_routine(user, agent)
+
+    await server.set_time("2027-01-08T13:00Z")
+    routine = await wait_for_run_end(user)
+
+    assert (routine["paused"], routine["nextRunAt"]) == (False, "2027-01-09T00:00:00Z")
+    assert [push["data"]["kind"] for push in push_server.messages] == ["routine"]

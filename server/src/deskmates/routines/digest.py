@@ -21,8 +21,10 @@ MAX_SECTION_LENGTH = 25
 LOOKAHEAD = timedelta(hours=36)
 JOB_LOOKBACK = timedelta(hours=24)
 
+DigestSections = dict[str, list[dict[str, Any]]]
 
-def build_digest(session: DatabaseSession, routine: Routine) -> dict[str, Any]:
+
+def build_digest(session: DatabaseSession, routine: Routine, calendar: DigestSections) -> DigestSections:
     """Return the sections that have entries, each with its `MAX_SECTION_LENGTH` most urgent ones."""
     now = session.current_time
 
@@ -48,7 +50,7 @@ def build_digest(session: DatabaseSession, routine: Routine) -> dict[str, Any]:
         or_(col(Job.ended_at).is_(None), col(Job.ended_at) > now - JOB_LOOKBACK),
     )
     approvals = list_rows(Approval, col(Approval.expires_at).asc(), col(Approval.state) == "pending")
-    sections = {
+    sections: DigestSections = {
         "open_tasks": [{"title": task.title, "due": format_time(task.due)} for task in tasks],
         "upcoming_reminders": [
             {"title": reminder.text, "due": format_time(reminder.fire_at)} for reminder in reminders
@@ -59,4 +61,4 @@ def build_digest(session: DatabaseSession, routine: Routine) -> dict[str, Any]:
             for approval in approvals
         ],
     }
-    return {name: entries for name, entries in sections.items() if entries}
+    return {name: entries for name, entries in (calendar | sections).items() if entries}

@@ -54,7 +54,9 @@ def _record_success(session: DatabaseSession, routine: Routine, agent: Agent, ch
     elif _normalize_text(report) in ("", _normalize_text(empty_report)):
         routine.last_run_state = "nothing_to_report"
         # The run raises no unread badge, unless the thread has other unread messages.
-        if agent.last_read_sequence == change.turn.sequence - 1 == agent.last_sequence - len(messages) - 1:
+        was_read_before = agent.last_read_sequence == change.turn.sequence - 1
+        has_later_messages = agent.last_sequence > change.turn.sequence + len(messages)
+        if was_read_before and not has_later_messages:
             mark_thread_read(session, agent.user_id, agent.id, agent.last_sequence)
     else:
         routine.last_run_state, routine.last_result = "reported", report

@@ -12,7 +12,8 @@ from deskmates.agents.service import get_active_agent
 from deskmates.core.database import DatabaseSession
 from deskmates.core.localization import LocalizedText
 from deskmates.core.resources import Resources
-from deskmates.routines.digest import MAX_SECTION_LENGTH, build_digest
+from deskmates.routines.calendar import fetch_calendar_sections
+from deskmates.routines.digest import MAX_SECTION_LENGTH, DigestSections, build_digest
 from deskmates.routines.models import Routine
 from deskmates.tools.untrusted import mark_untrusted
 from deskmates.turns.service import enqueue_turn
@@ -32,7 +33,7 @@ Instructions: {prompt}"""
 DIGEST_HEADING = f"Digest (at most {MAX_SECTION_LENGTH} entries a section; an absent section is empty):"
 
 
-def _enqueue_run(session: DatabaseSession, routine: Routine, agent: Agent, events: Sequence[object]) -> None:
+def _enqueue_run(session: DatabaseSession, routine: Routine, agent: Agent, calendar: DigestSections) -> None:
     """Queue the routine's turn, unless its previous one has not ended."""
     if routine.last_run_state == "running":
         return
@@ -42,9 +43,7 @@ def _enqueue_run(session: DatabaseSession, routine: Routine, agent: Agent, event
     )
     has_untrusted_content = routine.has_untrusted_content
     if routine.is_pulse:
-        digest = build_digest(session, routine) | (
-            {"calendar": events[:MAX_SECTION_LENGTH]} if events else {}
-        )
+        digest = build_digest(session, routine, calendar)
         model_text += f"\n{DIGEST_HEADING}\n{mark_untrusted(orjson.dumps(digest).decode())}"
         has_untrusted_content |= "calendar" in digest or "jobs" in digest
     turn = enqueue_turn(
@@ -69,7 +68,7 @@ def _list_due_routines(session: DatabaseSession) -> Sequence[Routine]:
     return session.exec(statement.limit(BATCH_SIZE)).all()
 
 
-def _claim_due_run(session: DatabaseSession, due_routine: Routine, events: Sequence[object]) -> None:
+def _claim_due_run(session: DatabaseSession, due_routine: Routine, calendar: DigestSections) -> None:
     routine = find_record(session, Routine, due_routine.user_id, due_routine.id)
     if routine is None or routine.next_run_at is None or routine.next_run_at > session.current_time:
         return
@@ -77,29 +76,25 @@ def _claim_due_run(session: DatabaseSession, due_routine: Routine, events: Seque
     routine.next_run_at = routine.build_schedule().find_next_occurrence(session.current_time)
     agent = get_record(session, Agent, routine.user_id, routine.agent_id)
     if not agent.is_read_only and admit_background_work(session, agent):
-        _enqueue_run(session, routine, agent, events)
+        _enqueue_run(session, routine, agent, calendar)
     save_record(session, routine)
 
 
 def _enqueue_requested_run(
-    session: DatabaseSession, user_id: UUID, routine_id: UUID, events: Sequence[object]
+    session: DatabaseSession, user_id: UUID, routine_id: UUID, calendar: DigestSections
 ) -> Routine:
     routine = get_record(session, Routine, user_id, routine_id)
     agent = get_active_agent(session, user_id, routine.agent_id)
     check_agent_budget(session, agent)
-    _enqueue_run(session, routine, agent, events)
+    _enqueue_run(session, routine, agent, calendar)
     save_record(session, routine)
     return routine
 
 
-async def _fetch_events(resources: Resources, routine: Routine) -> Sequence[object]:
-    return []
-
-
 async def _start_due_run(resources: Resources, routine: Routine) -> None:
     # The calendar is read before the claim, so a process that stops meanwhile loses no run.
-    events = await _fetch_events(resources, routine)
-    await resources.database.run_transaction(_claim_due_run, routine, events)
+    calendar = await fetch_calendar_sections(resources, routine)
+    await resources.database.run_transaction(_claim_due_run, routine, calendar)
 
 
 async def start_due_runs(resources: Resources) -> None:
@@ -109,5 +104,5 @@ async def start_due_runs(resources: Resources) -> None:
 
 async def start_requested_run(resources: Resources, user_id: UUID, routine_id: UUID) -> Routine:
     routine = await resources.database.run_query(get_record, Routine, user_id, routine_id)
-    events = await _fetch_events(resources, routine)
-    return await resources.database.run_transaction(_enqueue_requested_run, user_id, routine_id, events)
+    calendar = await fetch_calendar_sections(resources, routine)
+    return await resources.database.run_transaction(_enqueue_requested_run, user_id, routine_id, calendar)
