@@ -1,7 +1,9 @@
 import asyncio
 
 import pytest
+from sqlmodel import select
 
+from deskmates.jobs.models import Job
 from dev.model_server import call_tool
 from tests.support.assertions import assert_error
 from tests.support.file_builders import build_docx
@@ -42,6 +44,12 @@ async def test_document_is_created_by_a_doc_job(user, agent):
     assert (job["type"], job["state"], job["title"]) == ("doc", "succeeded", "Plan.docx")
     assert message["attachments"] == [job["result"]["attachmentId"]]
     assert attachment["sourceMessageId"] == message["id"]
+
+
+async def test_ended_job_keeps_no_document_text(server, user, agent):
+    await user.run_tool(agent, "create_document", file_name="Plan", markdown="Private")
+
+    assert await server.database.run_query(lambda session: session.exec(select(Job.input)).one()) == {}
 
 
 async def test_update_makes_a_version_and_keeps_the_original(user, agent, file_id):

@@ -11,6 +11,7 @@ from deskmates.documents.sheets.references import RowShift
         ("SUM(B2:B4)", "SUM(B2:B5)"),
         ("SUM($B$2:$B$9)+B5", "SUM($B$2:$B$10)+B6"),
         ("SUM(B4:D4)", "SUM(B4:D4)"),
+        ("$4:$4", "$4:$4"),
         ("SUM(B:B)+SUM(6:7)", "SUM(B:B)+SUM(7:8)"),
         ("SUM(B2:B1048576)", "SUM(B2:B1048576)"),
         ('LOG10(B6)&"B6"&1E10&100', 'LOG10(B7)&"B6"&1E10&100'),

@@ -77,6 +77,15 @@ async def test_text_that_looks_like_a_formula_stays_text(user, agent):
     assert [(cell.value, cell.data_type) for cell in cells] == [(text, "s") for text in texts]
 
 
+async def test_long_text_wraps_in_a_row_that_is_tall_enough(user, agent):
+    sheets = [{"name": "A", "rows": [["Note"], ["word " * 16]]}]
+
+    message = await user.run_tool(agent, "create_spreadsheet", file_name="A", sheets=sheets)
+
+    sheet = load_workbook(await download_tool_file(user, message)).active
+    assert (sheet["A2"].alignment.wrap_text, sheet.row_dimensions[2].height) == (True, 30)
+
+
 async def test_fault_26_added_row_updates_the_total_and_the_chart(user, run_update):
     workbook = create_budget()
     workbook.active["B3"].number_format = "0.00"

@@ -113,3 +113,10 @@ async def test_truncated_sheet_is_reported_as_damaged(user):
     attachment = await upload_file(user, build_zip(parts | {SHEET_PART_NAME: parts[SHEET_PART_NAME][:2000]}))
 
     assert_error(await user.get(f"/attachments/{attachment['id']}/text"), 422, "file_damaged")
+
+
+async def test_printed_header_is_read_without_its_codes(user):
+    workbook = create_workbook([[1]])
+    workbook.active.oddHeader.center.text = '&"Arial,Bold"&14R&&D budget'
+
+    assert (await extract_text(user, save_to_bytes(workbook))).endswith("[Header] R&D budget")

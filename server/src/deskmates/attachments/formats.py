@@ -1,6 +1,7 @@
 """The supported file types, their limits and their errors. Child processes import this module."""
 
 from dataclasses import dataclass
+from typing import Final
 
 from deskmates.core.worker import WorkerError
 
@@ -8,7 +9,7 @@ DOCX = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 PPTX = "application/vnd.openxmlformats-officedocument.presentationml.presentation"
 PDF = "application/pdf"
-JPEG = "image/jpeg"
+JPEG: Final = "image/jpeg"
 PNG = "image/png"
 HEIC = "image/heic"
 

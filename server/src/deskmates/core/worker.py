@@ -11,7 +11,7 @@ import sys
 from pathlib import Path
 
 RESULT_FILE_NAME = "result.pickle"
-NICENESS = 10
+NICENESS = 5
 
 
 class WorkerError(Exception):

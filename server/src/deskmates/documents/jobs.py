@@ -19,7 +19,7 @@ from deskmates.documents.limits import WRITING_LIMITS
 from deskmates.documents.operations import Operation, OperationInput
 from deskmates.documents.programs import find_programs
 from deskmates.jobs.models import Job
-from deskmates.jobs.service import JOB_ENDED, cancel_job, complete_job, enqueue_job
+from deskmates.jobs.service import JOB_ENDED, JobEnded, cancel_job, complete_job, enqueue_job
 from deskmates.users.attempts import Attempt
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user
@@ -106,6 +106,12 @@ async def handle_document_job(resources: Resources, attempt: Attempt[Job]) -> No
     )
     prepared_file = await prepare_file(resources, output.content, job_input.file_name)
     await attempt.run_transaction(_save_result, job_input, prepared_file, output.notes)
+
+
+def discard_job_input(_session: DatabaseSession, change: JobEnded) -> None:
+    """The input holds the file's text, which must not outlive the file or the thread."""
+    if change.job.type == "doc":
+        change.job.input = {}
 
 
 async def _wait_for_job_end(resources: Resources, job: Job) -> Job:

@@ -95,7 +95,7 @@ def convert_file(
             *("--headless", "--norestore", f"--infilter={INPUT_FILTERS[mime]}"),
             *("--convert-to", output_format, "--outdir", str(output_path.parent), str(input_path)),
         ]
-        exit_code = subprocess.run(command, stdin=subprocess.DEVNULL, check=False).returncode
+        exit_code = subprocess.run(command, stdout=subprocess.DEVNULL, check=False).returncode
         if exit_code != 0 or not output_path.exists():
             raise WorkerError(f"LibreOffice could not convert the file to {output_format}: {exit_code=}")
         return output_path.read_bytes()

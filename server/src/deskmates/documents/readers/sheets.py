@@ -1,9 +1,12 @@
 """Text of a workbook: one line for each row that has a value, with its row number."""
 
+import html
+import re
 import zipfile
 from collections.abc import Iterator
 from datetime import date, time, timedelta
 from io import BytesIO
+from typing import Any
 
 from python_calamine import CalamineError, CalamineSheet, CalamineWorkbook, CellError, SheetVisibleEnum
 
@@ -21,6 +24,10 @@ REGIONAL_FORMAT_IDS = {
     **{str(format_id): "14" for format_id in (*range(27, 37), *range(50, 59), *range(71, 75), 77, 81)},
     **dict.fromkeys(("32", "33", "75", "76"), "21"),
 }
+
+_PAGE_HEADER_PATTERN = re.compile(rb"<(?:\w+:)?(?:odd|even|first)(Header|Footer)[^>]*>([^<]+)")
+# Codes such as &C, &12 and &"Arial" set the position and font; && is a literal ampersand.
+_HEADER_CODE_PATTERN = re.compile(r'&(?:(&)|"[^"]*"|K[\w+-]{6}|\d+|[A-Z])')
 
 
 def _replace_regional_formats(package: Package, content: bytes) -> bytes:
@@ -71,11 +78,20 @@ def _read_rows(sheet: CalamineSheet) -> Iterator[str]:
     first_row_index, first_column_index = sheet.start
     column_indexes = range(first_column_index, first_column_index + sheet.width)
     yield " | ".join(["Row", *map(_format_column_name, column_indexes)])
-    for row_number, values in enumerate(sheet.to_python(preserve_errors=True), first_row_index + 1):
+    rows: list[list[Any]] = sheet.to_python(preserve_errors=True)
+    for row_number, values in enumerate(rows, first_row_index + 1):
         while values and values[-1] == "":
             values.pop()
         if values:
             yield f"{row_number} | {' | '.join(map(_format_value, values))}"
+
+
+def _read_page_headers(sheet_xml: bytes) -> Iterator[str]:
+    """Read the printed headers and footers, which follow the cells, without parsing the cells again."""
+    for match in _PAGE_HEADER_PATTERN.finditer(sheet_xml, sheet_xml.rfind(b"sheetData")):
+        text = _HEADER_CODE_PATTERN.sub(lambda code: code[1] or " ", html.unescape(match[2].decode()))
+        if words := text.split():
+            yield f"[{match[1].decode()}] {' '.join(words)}"
 
 
 def read_workbook(programs: Programs, content: bytes) -> str:
@@ -94,5 +110,6 @@ def read_workbook(programs: Programs, content: bytes) -> str:
         if (formulas := formula_summary.formulas_by_sheet.get(sheet_name)) is not None:
             lines += _read_rows(_load_sheet(workbook, sheet_name))
             lines += [f"[Formula] {formula}" for formula in formulas]
+        lines += _read_page_headers(package.read_part(part_name))
         lines += read_side_parts(package, part_name, "comments", "drawing")
     return "\n".join(lines)

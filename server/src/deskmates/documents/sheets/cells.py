@@ -62,7 +62,7 @@ class CellWriter:
             _write_number(cell, value.number)
         elif value.date is not None:
             local_time = datetime.fromisoformat(value.date).replace(tzinfo=None)
-            _write_number(cell, to_excel(local_time, self._epoch))
+            _write_number(cell, to_excel(local_time, self._epoch))  # type: ignore[no-untyped-call]
             if not number_format and not is_date_format(self.styles.get_number_format(style_index)):
                 number_format = "yyyy-mm-dd" if local_time.time() == time.min else "yyyy-mm-dd hh:mm"
         if number_format:

@@ -1,5 +1,6 @@
 """Adds a worksheet with a frozen header, fitted columns and a one-page-wide print layout."""
 
+import math
 import posixpath
 import unicodedata
 from collections.abc import Sequence
@@ -18,6 +19,7 @@ from deskmates.documents.office.package import (
     get_relationships_part_name,
 )
 from deskmates.documents.sheets.cells import CellWriter
+from deskmates.documents.sheets.styles import NUMBER_ALIGNMENT, TEXT_ALIGNMENT, StyleSheet
 from deskmates.documents.sheets.worksheet import Worksheet
 
 WORKSHEET_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.worksheet+xml"
@@ -25,9 +27,11 @@ LETTER_PAPER_SIZE = "1"
 A4_PAPER_SIZE = "9"
 # Widths are in characters.
 NUMBER_WIDTH = 13
-COLUMN_PADDING = 3
+COLUMN_PADDING = 5
 MAX_COLUMN_WIDTH = 50
 MAX_PORTRAIT_WIDTH = 95
+LINE_HEIGHT_POINTS = 15
+MAX_ROW_HEIGHT_POINTS = 409
 
 
 def _measure_width(value: Cell) -> int:
@@ -81,6 +85,34 @@ def _register_sheet(package: Package, name: str, root: Element) -> str:
     return part_name
 
 
+def _format_cells(sheet: Worksheet, styles: StyleSheet, columns: Sequence[Sequence[Cell]]) -> None:
+    text_header_style = styles.create_header_style(TEXT_ALIGNMENT)
+    number_header_style = styles.create_header_style(NUMBER_ALIGNMENT)
+    text_style = styles.create_text_style()
+    for column_number, (_, *values) in enumerate(columns, 1):
+        has_numbers = any(value is not None and not isinstance(value, str) for value in values)
+        header_style = number_header_style if has_numbers else text_header_style
+        sheet.get_or_create_cell(1, column_number).set("s", header_style)
+        for row_number, value in enumerate(values, 2):
+            if isinstance(value, str):
+                sheet.get_or_create_cell(row_number, column_number).set("s", text_style)
+
+
+def _count_lines(text: str) -> int:
+    line_width = MAX_COLUMN_WIDTH - COLUMN_PADDING
+    return sum(math.ceil(_measure_width(line) / line_width) or 1 for line in text.split("\n"))
+
+
+def _fit_row_heights(sheet: Worksheet, rows: Sequence[Sequence[Cell]]) -> None:
+    """Some viewers cut off wrapped text unless its row has a stored height."""
+    for row_number, values in enumerate(rows, 1):
+        line_count = max((_count_lines(value) for value in values if isinstance(value, str)), default=1)
+        if line_count > 1:
+            row = sheet.get_or_create_row(row_number)
+            row.set("ht", str(min(line_count * LINE_HEIGHT_POINTS, MAX_ROW_HEIGHT_POINTS)))
+            row.set("customHeight", "1")
+
+
 def add_sheet(
     package: Package,
     writer: CellWriter,
@@ -94,16 +126,7 @@ def add_sheet(
     paper_size = LETTER_PAPER_SIZE if uses_letter_paper else A4_PAPER_SIZE
     root = _build_root(package.get_root(package.get_main_part_name()), widths, paper_size)
     sheet = Worksheet(package, name, _register_sheet(package, name, root))
-    text_header_style = writer.styles.create_header_style("left")
-    number_header_style = writer.styles.create_header_style("right")
-    wrapping_style = writer.styles.create_wrapping_style()
-    for column_number, (_, *values) in enumerate(columns, 1):
-        has_numbers = any(value is not None and not isinstance(value, str) for value in values)
-        sheet.get_or_create_cell(1, column_number).set(
-            "s", number_header_style if has_numbers else text_header_style
-        )
-        for row_number, value in enumerate(values, 2):
-            if isinstance(value, str) and ("\n" in value or _measure_width(value) > MAX_COLUMN_WIDTH):
-                sheet.get_or_create_cell(row_number, column_number).set("s", wrapping_style)
+    _format_cells(sheet, writer.styles, columns)
+    _fit_row_heights(sheet, rows)
     writer.write_rows(sheet, 1, 1, rows)
     return sheet

@@ -81,9 +81,8 @@ class RowShift:
         new_start, new_end = shifted_range
         if reference["end_row"] is None:
             return f"{reference['start_column']}{new_start}"
-        is_vertical = start < end or reference["start_column"].strip("$") == reference["end_column"].strip(
-            "$"
-        )
+        start_column, end_column = reference["start_column"].strip("$"), reference["end_column"].strip("$")
+        is_vertical = start < end or start_column == end_column != ""
         is_running_total = own_row_number == end and not reference["end_column"].endswith("$")
         if is_vertical and start == self.continued_row_number == self.row_number:
             new_start = start

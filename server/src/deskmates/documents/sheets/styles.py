@@ -8,6 +8,8 @@ from deskmates.documents.errors import InvalidEditError
 from deskmates.documents.office.package import Element, Package, append_child, get_child
 
 HEADER_FILL_COLOR = "FFEEF1F4"
+TEXT_ALIGNMENT = {"horizontal": "left", "indent": "1"}
+NUMBER_ALIGNMENT = {"horizontal": "right"}
 
 
 def _register_last_child(collection: Element) -> str:
@@ -36,7 +38,7 @@ class StyleSheet:
             )
         return self._formatted_styles[key]
 
-    def create_header_style(self, alignment: str) -> str:
+    def create_header_style(self, alignment: dict[str, str]) -> str:
         fonts, fills = get_child(self._get_root(), "fonts"), get_child(self._get_root(), "fills")
         font = deepcopy(fonts[0])
         if font.find("{*}b") is None:
@@ -54,14 +56,15 @@ class StyleSheet:
             borderId="0",
             **dict.fromkeys(("applyFont", "applyFill", "applyAlignment"), "1"),
         )
-        append_child(style, "alignment", horizontal=alignment)
+        append_child(style, "alignment", **alignment)
         return _register_last_child(styles)
 
-    def create_wrapping_style(self) -> str:
+    def create_text_style(self) -> str:
+        """The indent keeps text apart from a number in the previous column."""
         style_index = self._derive_style("0", applyAlignment="1")
         style = get_child(self._get_root(), "cellXfs")[-1]
         del style[:]
-        append_child(style, "alignment", wrapText="1")
+        append_child(style, "alignment", wrapText="1", **TEXT_ALIGNMENT)
         return style_index
 
     def _get_root(self) -> Element:
@@ -95,6 +98,6 @@ class StyleSheet:
     def _derive_style(self, style_index: str, **attributes: str) -> str:
         styles = get_child(self._get_root(), "cellXfs")
         style = deepcopy(styles[int(style_index)])
-        style.attrib.update(attributes)
+        style.attrib.update(list(attributes.items()))
         styles.append(style)
         return _register_last_child(styles)
