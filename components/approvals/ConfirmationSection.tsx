@@ -2,11 +2,10 @@ import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { Banner } from '@/components/common/Banner';
 import { ListGroup } from '@/components/common/ListGroup';
-import { ListRow } from '@/components/common/ListRow';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { spacing, tints } from '@/constants/theme';
 import type { AgentFormValues } from '@/utils/agent-form';
 
@@ -20,18 +19,13 @@ export function ConfirmationSection(): ReactElement | null {
   return (
     <View style={styles.section}>
       <ListGroup>
-        <ListRow
+        <SwitchRow
           icon="shield-check-outline"
           tint={tints.green}
           title={t('confirmation.title')}
           description={t('confirmation.description')}
-          trailing={
-            <Switch
-              aria-label={t('confirmation.title')}
-              value={isEnabled}
-              onValueChange={(value) => void setValue(value)}
-            />
-          }
+          value={isEnabled}
+          onValueChange={(value) => void setValue(value)}
         />
       </ListGroup>
       {!isEnabled && <Banner tone="warning" icon="alert-outline" text={t('confirmation.risk')} />}

@@ -87,6 +87,7 @@ def _start_image_work(
 def start_handoff(
     session: DatabaseSession, context: TurnContext, target: Agent, arguments: HandoffArguments
 ) -> Handoff:
+    assert context.message_id is not None
     if target.kind == "image":
         job, turn = _start_image_work(session, context, target, arguments), None
     else:

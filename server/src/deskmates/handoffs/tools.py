@@ -67,6 +67,9 @@ def create_handoff(session: DatabaseSession, context: TurnContext, arguments: Ha
 
 
 def create_handoff_tool(resources: Resources) -> Tool:
+    async def build_preview(context: TurnContext, arguments: HandoffArguments) -> ApprovalPreview:
+        return await resources.database.run_query(build_image_preview, context, arguments)
+
     return DatabaseTool(
         name="create_handoff",
         description="Ask another of the user's agents to do something. It cannot see this thread, so make "
@@ -75,7 +78,7 @@ def create_handoff_tool(resources: Resources) -> Tool:
         effect="write",
         authorize=authorize_handoff,
         requires_approval=_is_image_handoff,
-        build_preview=partial(resources.database.run_query, build_image_preview),
+        build_preview=build_preview,
         run=create_handoff,
         wait_after_commit=partial(wait_for_result, resources),
     )
