@@ -46,8 +46,8 @@ class Message(SyncedRecord, table=True):
     text: str = ""
     # What the model reads in place of `text`.
     model_text: str | None = None
-    attachments: list[str] = Field(default_factory=list, sa_type=JSON)
-    cards: list[dict[str, Any]] = Field(default_factory=list, sa_type=JSON)
+    attachments: list[str] = Field(default=[], sa_type=JSON)
+    cards: list[dict[str, Any]] = Field(default=[], sa_type=JSON)
     stopped: bool = False
     error: dict[str, str] | None = Field(default=None, sa_type=JSON(none_as_null=True))
 

@@ -42,7 +42,7 @@ class Turn(LeasedRecord, table=True):
     # Outlives the user's message, so that a repeated send runs nothing after the thread was cleared.
     client_message_id: str | None = None
     timezone: str
-    handoff_chain: list[str] = Field(default_factory=list, sa_type=JSON)
+    handoff_chain: list[str] = Field(default=[], sa_type=JSON)
     # Demands confirmation even if the agent's own switch is off.
     requires_confirmation: bool = False
     has_untrusted_content: bool = False

@@ -19,6 +19,7 @@ from deskmates.turns.lifecycle import (
 from deskmates.turns.loop import TurnDependencies, TurnLoop
 from deskmates.turns.models import Turn
 from deskmates.turns.tool_calls import TurnStoppedError
+from deskmates.users.attempts import Attempt
 from deskmates.users.lease_holder import LeaseHolder
 
 POLL_INTERVAL_SECONDS = 2
@@ -67,8 +68,18 @@ class TurnRunner:
     def _start_next_turn(self, agent_id: UUID) -> None:
         self._tasks.start_task(self._run_next_turn(agent_id))
 
+    async def _claim_next_turn(self, agent_id: UUID) -> Turn | None:
+        claim = asyncio.create_task(self._database.run_transaction(claim_next_turn, agent_id))
+        try:
+            return await asyncio.shield(claim)
+        except asyncio.CancelledError:
+            # Without this, a turn claimed during shutdown would block its thread until the lease expires.
+            if turn := await claim:
+                await Attempt(turn, self._database).run_transaction(recover_turn)
+            raise
+
     async def _run_next_turn(self, agent_id: UUID) -> None:
-        turn = await self._database.run_transaction(claim_next_turn, agent_id)
+        turn = await self._claim_next_turn(agent_id)
         if turn is None:
             return
         loop = TurnLoop(self._dependencies, turn)
