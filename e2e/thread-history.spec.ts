@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { io } from 'socket.io-client';
 
-import { getVisibleText, sendMessage } from './support/actions';
+import { getButton, getVisibleText, sendMessage } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const TURN_COUNT = 30;
@@ -39,4 +39,13 @@ test('sending from earlier in the thread returns to the end', async ({ page }) =
   await sendMessage(page, 'add a task to send the invoice');
 
   await expect(getVisibleText(page, 'Created task')).toBeInViewport();
+});
+
+test('Jump to latest returns to the end and disappears', async ({ page }) => {
+  await page.mouse.wheel(0, -1_000);
+
+  await getButton(page, 'Jump to latest').click();
+
+  await expect(getVisibleText(page, `Question ${TURN_COUNT}`)).toBeInViewport();
+  await expect(getButton(page, 'Jump to latest')).toBeHidden();
 });
