@@ -42,6 +42,9 @@ test('generates an image that survives a reload', async ({ page, user, takeScree
 
   await expect(getButton(page, `Open image: ${PROMPT}`).locator('img')).toBeVisible();
   await takeScreenshots('image-result');
+  await getButton(page, `Open image: ${PROMPT}`).click();
+  await expect(getButton(page, 'Save to Photos')).toBeVisible();
+  await takeScreenshots('image-viewer');
 });
 
 test('acceptance check 5: a low balance shows the cost and "Get coins"', async ({ page, user }) => {

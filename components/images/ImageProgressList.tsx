@@ -5,7 +5,8 @@ import { ProgressBar, Text } from 'react-native-paper';
 
 import { IconButton } from '@/components/common/IconButton';
 import { radius, spacing } from '@/constants/theme';
-import { useCancelJob, useUnfinishedImageJobs } from '@/hooks/images/use-image-jobs';
+import { useCancelJob } from '@/hooks/activity/use-jobs';
+import { useUnfinishedImageJobs } from '@/hooks/images/use-image-jobs';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { JobPublic } from '@/types/api.generated';
 

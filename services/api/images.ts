@@ -10,8 +10,3 @@ export async function createImage(account: Account, request: ImageCreate): Promi
   const { data } = await account.api.post<JobPublic>('/images', request);
   account.records.getState().applyChanges({ jobs: [data] });
 }
-
-export async function cancelImageJob(account: Account, jobId: string): Promise<void> {
-  const { data } = await account.api.post<JobPublic>(`/jobs/${jobId}/cancel`);
-  account.records.getState().applyChanges({ jobs: [data] });
-}

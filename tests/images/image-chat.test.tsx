@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAgent, buildRecordFields } from '@/tests/support/builders';
+import { buildAttachment } from '@/tests/attachments/support';
+import { buildJob } from '@/tests/support/activity';
+import { buildAgent } from '@/tests/support/builders';
 import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
 import type { ImageCard, ImageCreate, JobPublic } from '@/types/api.generated';
 
@@ -17,20 +19,7 @@ const CARD: ImageCard = {
 };
 
 function buildImageJob(agentId: string): JobPublic {
-  return {
-    ...buildRecordFields(),
-    agentId,
-    type: 'image',
-    state: 'running',
-    title: PROMPT,
-    summary: null,
-    result: null,
-    error: null,
-    errorCode: null,
-    dueAt: null,
-    startedAt: null,
-    endedAt: null,
-  };
+  return buildJob({ agentId, type: 'image', state: 'running', title: PROMPT });
 }
 
 function setPrice({ server }: TestApp, coinsPerImage: number, isAvailable = true): void {
@@ -143,6 +132,7 @@ test('shows a running job after a restart and cancels it', async () => {
   await app.launch(`/agents/${agent.id}`);
 
   await press('Cancel image');
+  await press('Stop job');
 
   expect(app.server.get('jobs', job.id).state).toBe('cancelled');
   expect(screen.queryByText('Making your image…')).toBeNull();
@@ -158,4 +148,21 @@ test('says why an image failed and that the coins are back, and reuses its promp
   expect(screen.getByText(/doesn’t allow this description/)).toBeOnTheScreen();
   expect(screen.getByText('Your 5 coins are back in your balance.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Image description')).toHaveDisplayValue(PROMPT);
+});
+
+test.each([
+  ['Save image', 'saveToPhotos'],
+  ['Share image', 'shareFile'],
+] as const)('%s passes the downloaded file to the device', async (label, methodName) => {
+  const { app, agent } = await openImageChat();
+  await applyChange(() => {
+    const { id: attachmentId } = app.server.save('attachments', buildAttachment('fox.png'));
+    app.server.addMessage(agent.id, { role: 'agent', cards: [{ ...CARD, attachmentId }] });
+  });
+
+  await press(label);
+
+  expect(app.services.files[methodName]).toHaveBeenCalledWith(
+    expect.objectContaining({ uri: expect.stringContaining('fox.png') }),
+  );
 });

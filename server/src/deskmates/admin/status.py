@@ -1,6 +1,5 @@
 """The read-only operator status: which parts of the server are set up."""
 
-import shutil
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Literal
@@ -13,6 +12,7 @@ from deskmates.browsing.browser.chromium import find_browser_error
 from deskmates.core.resources import ResourcesDependency
 from deskmates.core.schemas import ApiModel
 from deskmates.core.settings import Settings
+from deskmates.documents.programs import find_programs
 from deskmates.llm.configs import build_server_config
 from deskmates.users.sessions import get_current_user_id
 
@@ -59,8 +59,8 @@ STATUS_CHECKS = [
         lambda settings: settings.image_api_key is not None,
         lambda settings: [settings.image_model],
     ),
-    StatusCheck("ocr", "tools", lambda settings: shutil.which(settings.tesseract_path) is not None),
-    StatusCheck("pdf_export", "tools", lambda settings: shutil.which(settings.libreoffice_path) is not None),
+    StatusCheck("ocr", "tools", lambda settings: find_programs(settings).tesseract_path is not None),
+    StatusCheck("pdf_export", "tools", lambda settings: find_programs(settings).libreoffice_path is not None),
     StatusCheck("browser", "tools", lambda settings: find_browser_error(settings) is None),
     StatusCheck(
         "browsing_allowlist",
