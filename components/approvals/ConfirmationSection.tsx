@@ -18,7 +18,7 @@ export function ConfirmationSection(): ReactElement | null {
 
   return (
     <View style={styles.section}>
-      <ListGroup>
+      <ListGroup title={t('confirmation.heading')}>
         <SwitchRow
           icon="shield-check-outline"
           tint={tints.green}

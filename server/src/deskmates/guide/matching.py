@@ -12,11 +12,12 @@ from deskmates.guide.topics import HelpTopic, load_topics
 MAX_QUESTION_LENGTH = 300
 MAX_TOPIC_COUNT = 2
 # The number of other words, or Chinese characters, allowed between two words of a keyword.
-MAX_GAP_LENGTH = 4
+MAX_GAP_LENGTH = 3
+RELATED_WORD_WEIGHT = 0.25
 MIN_SPELLING_SIMILARITY = 0.8
 MIN_CORRECTED_WORD_LENGTH = 5
 MAX_CORRECTED_WORD_COUNT = 12
-# A greeting must not outweigh the question that follows it.
+# A greeting must not outweigh a keyword in the question that follows it.
 GENERAL_TOPIC_NAME = "overview"
 
 _TOKEN_PATTERN = re.compile(r"[a-z0-9]+|[\u4e00-\u9fff]")
@@ -36,11 +37,14 @@ def _compile_keyword(keyword: str) -> re.Pattern[str]:
     return re.compile(r"\b" + rf"(?: \w+){{0,{MAX_GAP_LENGTH}}} ".join(parts) + r"\b")
 
 
-def _score_topic(topic: HelpTopic, question: str) -> int:
+def _count_matching_words(keywords: Sequence[str], question: str) -> int:
     """Count the words of the matching keywords, so that a phrase outweighs a single word."""
-    return sum(
-        len(keyword.split()) for keyword in topic.keywords if _compile_keyword(keyword).search(question)
-    )
+    return sum(len(keyword.split()) for keyword in keywords if _compile_keyword(keyword).search(question))
+
+
+def _score_topic(topic: HelpTopic, question: str) -> float:
+    score = _count_matching_words(topic.keywords, question)
+    return score + RELATED_WORD_WEIGHT * _count_matching_words(topic.related_words, question)
 
 
 def _find_best_topic_names(tokens: Sequence[str]) -> list[str]:
@@ -51,9 +55,10 @@ def _find_best_topic_names(tokens: Sequence[str]) -> list[str]:
         for name in load_topics("en")
     }
     general_score = scores.pop(GENERAL_TOPIC_NAME)
-    if best_score := max(scores.values()):
-        return [name for name, score in scores.items() if score == best_score][:MAX_TOPIC_COUNT]
-    return [GENERAL_TOPIC_NAME] if general_score else []
+    best_score = max(scores.values())
+    if best_score < 1 and general_score > best_score:
+        return [GENERAL_TOPIC_NAME]
+    return [name for name, score in scores.items() if score and score == best_score][:MAX_TOPIC_COUNT]
 
 
 def _correct_spelling(tokens: Sequence[str], language: Language) -> list[str]:

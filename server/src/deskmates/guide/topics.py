@@ -59,6 +59,8 @@ class HelpTopic:
     text: str
     # A keyword matches if its words occur in that order. A word that ends in `*` is a prefix.
     keywords: list[str]
+    # Like `keywords`, but too general to outweigh one.
+    related_words: list[str]
 
 
 @cache
