@@ -59,7 +59,7 @@ export function ImageResult({ card, agentId, attachmentId }: ImageResultProps): 
       >
         <AttachmentImage
           attachmentId={attachmentId}
-          style={{ aspectRatio: ASPECT_RATIOS[aspectRatio].value }}
+          style={{ aspectRatio: ASPECT_RATIOS[aspectRatio].widthToHeight }}
         />
         <View style={[styles.zoomHint, { backgroundColor: colors.backdrop }]}>
           <Icon name="magnify-plus-outline" size={20} color={darkTheme.colors.onSurface} />
