@@ -1,6 +1,8 @@
+import asyncio
 import re
 
 import pytest
+from aiohttp import web
 
 from deskmates.browsing.browser.session import open_browser_session
 from deskmates.browsing.browser.submissions import parse_submission
@@ -68,10 +70,26 @@ async def browser(settings, approver):
 
 
 async def open_page(browser, site, html):
-    """Return the refs of the page's elements by accessible name."""
     site.pages["/"] = html
     await browser.open_url(site.url)
+    return await get_refs(browser)
+
+
+async def get_refs(browser):
+    """Return the refs of the page's elements by accessible name."""
     return dict(re.findall(r'"(.+)".*\[ref=(\w+)\]', await browser.capture_snapshot()))
+
+
+def add_trigger(site):
+    """Answer requests to /trigger once the returned event is set."""
+    trigger = asyncio.Event()
+
+    async def respond_when_set(_request):
+        await trigger.wait()
+        return web.Response()
+
+    site.pages["/trigger"] = respond_when_set
+    return trigger
 
 
 async def wait_for_decision(browser, approver):
@@ -117,6 +135,58 @@ async def test_a_click_that_submits_no_typed_text_needs_approval(browser, site, 
     await wait_for_decision(browser, approver)
 
     assert approver.shown_values == ["action: buy"]
+
+
+async def test_a_request_that_times_out_during_approval_is_retried_under_that_approval(settings, site):
+    html = """<button onclick="
+        const controller = new AbortController();
+        if (!window.hasTimedOut) fetch('/trigger').then(() => controller.abort());
+        fetch('/submit', {method: 'POST', body: 'buy', signal: controller.signal}).catch(() => {
+          window.hasTimedOut = true;
+          fetch('/timed-out');
+        })">Send</button>"""
+    approver = FakeApprover(site)
+    trigger = add_trigger(site)
+
+    async def approve_after_timeout(submission):
+        trigger.set()
+        await wait_until(lambda: "/timed-out" in site.requested_paths)
+        return await approver.request_approval(submission)
+
+    async with open_browser_session(settings, request_approval=approve_after_timeout) as browser:
+        refs = await open_page(browser, site, html)
+        await browser.click_element(refs["Send"])
+        await wait_for_decision(browser, approver)
+        assert browser.gate.notices[-1].endswith("submit it again.")
+
+        await browser.click_element(refs["Send"])
+        await wait_until(lambda: site.submissions or browser.gate.has_held_requests())
+        await browser.wait_until_settled()
+
+        assert await wait_until(lambda: site.submissions) == approver.shown_values == ["buy"]
+
+
+async def test_closing_a_window_does_not_release_its_held_request(settings, site):
+    site.pages["/popup"] = """<button onclick="
+        fetch('/submit', {method: 'POST', body: 'buy', keepalive: true});
+        fetch('/trigger').then(() => window.close())">Send</button>"""
+    approver = FakeApprover(site)
+    approver.is_approving = False
+    trigger = add_trigger(site)
+
+    async def reject_after_close(submission):
+        trigger.set()
+        await wait_until(lambda: not browser.url.endswith("/popup"))
+        return await approver.request_approval(submission)
+
+    async with open_browser_session(settings, request_approval=reject_after_close) as browser:
+        refs = await open_page(browser, site, """<button onclick="window.open('/popup')">Open</button>""")
+        await browser.click_element(refs["Open"])
+        await wait_until(lambda: browser.url.endswith("/popup"))
+        await browser.click_element((await wait_until(lambda: get_refs(browser)))["Send"])
+        await wait_for_decision(browser, approver)
+
+    assert site.submissions == []
 
 
 async def test_a_page_sends_nothing_while_it_unloads(settings, site):

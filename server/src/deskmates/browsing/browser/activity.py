@@ -1,5 +1,6 @@
 """What a browser has loaded and is still loading."""
 
+import asyncio
 import time
 from contextlib import suppress
 from typing import TYPE_CHECKING
@@ -26,6 +27,7 @@ class NetworkActivity:
     def __init__(self, context: "BrowserContext") -> None:
         self.downloads: list[Download] = []
         # The outcome of the latest top-level navigation since `reset_outcome`.
+        self.navigation_started = asyncio.Event()
         self.failed_navigation: Request | None = None
         self.navigation_response: Response | None = None
         self._pending_navigation: Request | None = None
@@ -39,6 +41,7 @@ class NetworkActivity:
 
     def reset_outcome(self) -> None:
         self.failed_navigation = self.navigation_response = None
+        self.navigation_started.clear()
 
     def restart_wait(self) -> None:
         self._last_event_time = self._wait_start_time = time.monotonic()
@@ -61,6 +64,7 @@ class NetworkActivity:
         if is_page_navigation(request):
             self._pending_navigation = request
             self.reset_outcome()
+            self.navigation_started.set()
 
     def _record_response(self, response: "Response") -> None:
         if response.request is self._pending_navigation:

@@ -42,6 +42,8 @@ _PREVENT_UNLOAD_REQUESTS_SCRIPT = """(() => {
 @dataclass(frozen=True)
 class _HeldRequest:
     submission: Submission
+    # None for a WebSocket message.
+    request: "Request | None"
     decision: asyncio.Future[bool]
 
 
@@ -58,6 +60,8 @@ class SubmissionGate:
         self._unapproved_texts: set[str] = set()
         self._field_names_by_form_url: dict[str, set[str]] = {}
         self._rejected_endpoints: set[tuple[str, str]] = set()
+        # Approved after the page had given up on them. An identical retry needs no second approval.
+        self._unsent_submissions: set[Submission] = set()
         self._held_requests: deque[_HeldRequest] = deque()
 
     async def attach_context(self, context: "BrowserContext") -> None:
@@ -79,7 +83,7 @@ class SubmissionGate:
 
     async def resolve_held_requests(self) -> None:
         while self._held_requests:
-            is_approved = await self._decide_submission(self._held_requests[0].submission)
+            is_approved = await self._decide_request(self._held_requests[0])
             self._held_requests.popleft().decision.set_result(is_approved)
 
     def block_submissions(self) -> None:
@@ -91,15 +95,22 @@ class SubmissionGate:
         if notice not in self.notices:
             self.notices.append(notice)
 
-    async def _decide_submission(self, submission: Submission) -> bool:
+    async def _decide_request(self, held_request: _HeldRequest) -> bool:
         assert self._request_approval is not None
+        submission = held_request.submission
         endpoint = (submission.method, submission.url)
         if len(submission.format_fields()) > MAX_SUBMISSION_LENGTH:
             self._add_notice(f"Not sent: a submission exceeds {MAX_SUBMISSION_LENGTH} characters.")
             return False
-        if endpoint in self._rejected_endpoints or not await self._request_approval(submission):
+        if submission in self._unsent_submissions:
+            self._unsent_submissions.remove(submission)
+        elif endpoint in self._rejected_endpoints or not await self._request_approval(submission):
             self._rejected_endpoints.add(endpoint)
             self._add_notice(f"Not sent: the user rejected the submission to {submission.url}.")
+            return False
+        if held_request.request and held_request.request.failure:
+            self._unsent_submissions.add(submission)
+            self._add_notice(f"The page cancelled its request to {submission.url} unsent; submit it again.")
             return False
         self._unapproved_texts -= {text for text in self._unapproved_texts if submission.contains_text(text)}
         self._add_notice(f"Sent: the user approved the submission to {submission.url}.")
@@ -116,13 +127,15 @@ class SubmissionGate:
         names = {re.sub(r"(^|\.)[xy]$", "", name) for name, _value in submission.fields}
         return names - {""} <= form_field_names
 
-    async def _hold_request(self, submission: Submission, *, is_background: bool = False) -> bool:
+    async def _hold_request(
+        self, submission: Submission, request: "Request | None", *, is_background: bool = False
+    ) -> bool:
         is_queue_full = len(self._held_requests) >= MAX_HELD_REQUEST_COUNT
         if self._request_approval is None or is_background or is_queue_full:
             self._add_notice("A request that the page made in the background was blocked.")
             return False
         decision: asyncio.Future[bool] = asyncio.get_running_loop().create_future()
-        self._held_requests.append(_HeldRequest(submission, decision))
+        self._held_requests.append(_HeldRequest(submission, request, decision))
         return await decision
 
     async def _check_request(self, request: "Request") -> bool:
@@ -135,11 +148,11 @@ class SubmissionGate:
             request.method, request.url, content_type, request.post_data_buffer or b""
         )
         if self._contains_input(submission) or self._matches_form(request, submission):
-            return await self._hold_request(submission)
+            return await self._hold_request(submission, request)
         is_navigation = request.is_navigation_request()
         if not submission.is_read_only():
             is_background = not self.is_interacting and not is_navigation
-            return await self._hold_request(submission, is_background=is_background)
+            return await self._hold_request(submission, request, is_background=is_background)
         if is_navigation and self._held_requests:
             # Leaving the page would cancel the request that the user is deciding on.
             return await self._held_requests[-1].decision
@@ -163,7 +176,7 @@ class SubmissionGate:
             is_heartbeat = _HEARTBEAT_PATTERN.fullmatch(body.decode(errors="replace"))
             needs_approval = self._contains_input(submission) or (self.is_interacting and not is_heartbeat)
             async with order_lock:
-                if not needs_approval or await self._hold_request(submission):
+                if not needs_approval or await self._hold_request(submission, None):
                     site_socket.send(message)
 
         page_socket.on_message(forward_message)

@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from typing import TYPE_CHECKING
-from urllib.parse import urljoin
+from urllib.parse import urldefrag, urljoin
 
 from deskmates.attachments.formats import MAX_FILE_BYTES
 from deskmates.browsing.browser.activity import NetworkActivity, is_page_navigation
@@ -90,8 +90,11 @@ class BrowserSession:
             url_text = urljoin(self.url, url_text)
         url = await check_url(self._settings, url_text)
         async with self._run_action(is_interaction=False):
+            is_same_document = "#" in str(url) and urldefrag(str(url)).url == urldefrag(self.url).url
             # Unlike `goto`, this returns while the gate holds the navigation.
             await self._get_page().evaluate("url => { setTimeout(() => location.assign(url)); }", str(url))
+            if not is_same_document:
+                await self._activity.navigation_started.wait()
 
     async def click_element(self, ref: str) -> None:
         async with self._run_interaction(ref) as element:
