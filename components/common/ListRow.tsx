@@ -15,6 +15,8 @@ interface ListRowProps {
   description?: string;
   /** Replaces the chevron, for example with a switch. */
   trailing?: ReactNode;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
   isDestructive?: boolean;
   isLoading?: boolean;
   onPress?: () => void;
@@ -26,13 +28,23 @@ export function ListRow({
   title,
   description,
   trailing,
+  isChecked,
   isDestructive,
   isLoading,
   onPress,
 }: ListRowProps): ReactElement {
   const { colors } = useAppTheme();
   const rowStyle = [styles.row, { borderTopColor: colors.cardBorder }];
-  const accessory = trailing ?? (onPress && <Icon name="chevron-right" size={20} />);
+  const isCheckbox = isChecked !== undefined;
+  const indicator = isCheckbox ? (
+    <Icon
+      name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      color={isChecked ? colors.primary : colors.outline}
+    />
+  ) : (
+    <Icon name="chevron-right" size={20} />
+  );
+  const accessory = trailing ?? (onPress && indicator);
   const content = (
     <>
       <Icon name={icon} color={isDestructive ? colors.error : tint} />
@@ -53,6 +65,8 @@ export function ListRow({
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
       label={title}
       accessibilityHint={description}
       disabled={isLoading}

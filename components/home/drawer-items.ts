@@ -15,6 +15,12 @@ export const DRAWER_ITEMS: DrawerItem[] = [
   { labelKey: 'activity:title', icon: 'bell-outline', tint: tints.violet, href: '/activity' },
   { labelKey: 'notes:title', icon: 'note-text-outline', tint: tints.blue, href: '/notes' },
   { labelKey: 'files:title', icon: 'folder-outline', tint: tints.sky, href: '/files' },
+  {
+    labelKey: 'integrations:title',
+    icon: 'power-plug-outline',
+    tint: tints.green,
+    href: '/integrations',
+  },
   { labelKey: 'store:title', icon: 'storefront-outline', tint: tints.pink, href: '/store' },
   {
     labelKey: 'agents:archive.title',

@@ -22,6 +22,7 @@ import { getPreviewServerUrl } from './services/server-url';
 import { previewSpeech } from './services/speech';
 import { previewTextSharing } from './services/text-sharing';
 import { PreviewTimePicker } from './services/time-picker';
+import { previewWebBrowser } from './services/web-browser';
 
 const serverUrl = getPreviewServerUrl();
 
@@ -46,4 +47,5 @@ registerApp({
   speech: previewSpeech,
   textSharing: previewTextSharing,
   TimePicker: PreviewTimePicker,
+  webBrowser: previewWebBrowser,
 });

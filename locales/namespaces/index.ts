@@ -9,6 +9,7 @@ export { common } from './common';
 export { files } from './files';
 export { handoffs } from './handoffs';
 export { images } from './images';
+export { integrations } from './integrations';
 export { maps } from './maps';
 export { models } from './models';
 export { notes } from './notes';

@@ -22,6 +22,7 @@ import { getServerUrl } from './server-url';
 import { deviceSpeech, type SpeechService } from './speech';
 import { deviceTextSharing, type TextSharingService } from './text-sharing';
 import { DeviceTimePicker, type TimePickerComponent } from './time-picker';
+import { deviceWebBrowser, type WebBrowserService } from './web-browser';
 
 /** Everything outside the app's own code. Each entry point and each test hands in its own. */
 export interface Services {
@@ -49,6 +50,7 @@ export interface Services {
   speech: SpeechService;
   textSharing: TextSharingService;
   TimePicker: TimePickerComponent;
+  webBrowser: WebBrowserService;
 }
 
 export function createDeviceServices(): Services {
@@ -75,5 +77,6 @@ export function createDeviceServices(): Services {
     speech: deviceSpeech,
     textSharing: deviceTextSharing,
     TimePicker: DeviceTimePicker,
+    webBrowser: deviceWebBrowser,
   };
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ConfirmationSection } from '@/components/approvals/ConfirmationSection';
+import { AllowedIntegrationsSection } from '@/components/integrations/AllowedIntegrationsSection';
 import { TokenLimitSection } from '@/components/usage/TokenLimitSection';
 import { AgentVoiceSection } from '@/components/voice/AgentVoiceSection';
 import type { AgentPublic } from '@/types/api.generated';
@@ -20,6 +21,7 @@ export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
   IdentitySection,
   KindSection,
   InstructionsSection,
+  AllowedIntegrationsSection,
   AgentVoiceSection,
   TokenLimitSection,
   ConfirmationSection,

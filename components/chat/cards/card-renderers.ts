@@ -5,6 +5,7 @@ import { BrowsingFailureCardView } from '@/components/browsing/BrowsingFailureCa
 import { MonitorCardView } from '@/components/browsing/MonitorCardView';
 import { WebPageCardView } from '@/components/browsing/WebPageCardView';
 import { ImageCardView } from '@/components/images/ImageCardView';
+import { WebhookEventCardView } from '@/components/integrations/WebhookEventCardView';
 import { MapCardView } from '@/components/maps/MapCardView';
 import type { MessagePublic } from '@/types/api.generated';
 
@@ -39,4 +40,5 @@ export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind
   screen_link: ScreenLinkCardView,
   task: TaskCardView,
   web_page: WebPageCardView,
+  webhook_event: WebhookEventCardView,
 };

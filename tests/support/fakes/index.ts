@@ -11,6 +11,7 @@ import { FakeStorage } from './storage';
 import { FakeTimePicker } from './time-picker';
 import { createFakeVendors } from './vendors';
 import { FakeDictation, FakeSpeech } from './voice';
+import { FakeWebBrowser } from './web-browser';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -40,5 +41,6 @@ export function createFakeServices(server: FakeServer) {
     speech: new FakeSpeech(),
     textSharing: { shareText: jest.fn(async (_text: string) => undefined) },
     TimePicker: FakeTimePicker,
+    webBrowser: new FakeWebBrowser(),
   } satisfies Services;
 }

@@ -12,6 +12,7 @@ from deskmates.browsing.browser.chromium import find_browser_error
 from deskmates.core.resources import ResourcesDependency
 from deskmates.core.schemas import ApiModel
 from deskmates.core.settings import Settings
+from deskmates.integrations.service import list_available_names
 from deskmates.documents.programs import find_programs
 from deskmates.llm.configs import build_server_config
 from deskmates.users.sessions import get_current_user_id
@@ -67,6 +68,9 @@ STATUS_CHECKS = [
         "tools",
         lambda settings: bool(settings.browsing_allowlist),
         lambda settings: settings.browsing_allowlist,
+    ),
+    StatusCheck(
+        "integrations", "tools", lambda settings: bool(list_available_names(settings)), list_available_names
     ),
     StatusCheck("purchases", "store", lambda settings: settings.receipt_public_key is not None),
     StatusCheck("rewards", "store", are_rewards_available),

@@ -55,6 +55,10 @@ def _describe_provider(
     )
 
 
+def list_available_names(settings: Settings) -> list[str]:
+    return [provider.name for provider in PROVIDERS.values() if provider.is_available(settings)]
+
+
 def list_integrations(session: DatabaseSession, user_id: UUID) -> list[IntegrationPublic]:
     statement = select(Integration).filter_by(user_id=user_id).order_by(col(Integration.created_at))
     rows = session.exec(statement).all()

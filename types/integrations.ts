@@ -1,0 +1,3 @@
+import type { IntegrationPublic } from './api.generated';
+
+export type ProviderId = IntegrationPublic['provider'];
