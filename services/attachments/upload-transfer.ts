@@ -79,6 +79,8 @@ export async function sendUpload(account: Account, payload: UploadPayload): Prom
       controller,
     );
     account.records.getState().applyChanges({ attachments: [data] });
+    // The outbox entry is removed next, after which only this record describes the file offline.
+    await account.cache.flush();
   } finally {
     activeUploads.setState({ [payload.id]: undefined });
   }
