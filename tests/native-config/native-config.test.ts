@@ -71,6 +71,7 @@ test('Android declares only the permissions that the app uses', () => {
     'MODIFY_AUDIO_SETTINGS',
     'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
