@@ -7,8 +7,9 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/export-preview.ts',
   forbidOnly: Boolean(process.env.CI),
-  // Each test starts its own server, so `--workers` can be raised freely.
-  workers: 1,
+  // Each test starts its own server.
+  fullyParallel: true,
+  workers: '75%',
   timeout: 240_000,
   expect: { timeout: WAIT_TIMEOUT_MS },
   reporter: 'list',

@@ -7,6 +7,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const HOST = '127.0.0.1';
+const SERVER_DIRECTORY = path.resolve('server');
 
 async function findFreePort(): Promise<number> {
   const listener = createServer().listen(0, HOST);
@@ -34,12 +35,14 @@ export class DevServer {
   async start(): Promise<void> {
     this.port ||= await findFreePort();
     const child = spawn(
-      '.venv/bin/python',
+      path.join(SERVER_DIRECTORY, '.venv/bin/python'),
       ['-m', 'dev', '--host', HOST, '--port', String(this.port)],
       {
-        cwd: 'server',
+        // In `server/` it would read the developer's `.env` and call their real services.
+        cwd: this.dataDirectory,
         env: {
           ...process.env,
+          PYTHONPATH: SERVER_DIRECTORY,
           DESKMATES_DATA_DIRECTORY: this.dataDirectory,
           DESKMATES_PUBLIC_URL: this.url,
           DESKMATES_RATE_LIMITS_ENABLED: 'false',
