@@ -6,7 +6,7 @@ module applies INTERVAL, BYSETPOS and the time of day.
 """
 
 from bisect import bisect_left
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 from datetime import MAXYEAR, date, datetime, timedelta
 from functools import cache, lru_cache, partial
@@ -97,12 +97,16 @@ def _select_indexes(rule: Rule, candidate_count: int) -> Sequence[int]:
     return sorted({position - 1 if position > 0 else candidate_count + position for position in positions})
 
 
+def _combine_times(hours: Iterable[int], minutes: Iterable[int], seconds: Iterable[int]) -> list[int]:
+    return [hour * 3_600 + minute * 60 + second for hour, minute, second in product(hours, minutes, seconds)]
+
+
 def _list_offsets(rule: Rule, start: datetime, span_seconds: int) -> list[int]:
     """List the rule's times within a day, an hour or a minute, in seconds from its beginning."""
     hours = (rule.hours or [start.hour]) if span_seconds > 3_600 else [0]
     minutes = (rule.minutes or [start.minute]) if span_seconds > 60 else [0]
     seconds = (rule.seconds or [start.second]) if span_seconds > 1 else [0]
-    return [hour * 3_600 + minute * 60 + second for hour, minute, second in product(hours, minutes, seconds)]
+    return _combine_times(hours, minutes, seconds)
 
 
 def _expand_calendar_periods(rule: Rule, start: datetime, days: Iterator[int]) -> Iterator[tuple[int, int]]:
@@ -117,13 +121,15 @@ def _expand_calendar_periods(rule: Rule, start: datetime, days: Iterator[int]) -
                 yield period_days[index // len(offsets)], offsets[index % len(offsets)]
 
 
-def _passes_time_filters(rule: Rule, period_start: int) -> bool:
-    """Apply the filters whose unit is at least as long as the rule's period."""
-    return all(
-        period_start // unit_seconds % 60 in values
-        for values, unit_seconds in ((rule.hours, 3_600), (rule.minutes, 60), (rule.seconds, 1))
-        if values and unit_seconds >= PERIOD_SECONDS[rule.frequency]
-    )
+def _group_period_starts(rule: Rule, step_seconds: int) -> dict[int, list[int]]:
+    """Group the seconds of a day at which a period may start by their remainder modulo `step_seconds`."""
+    period_seconds = PERIOD_SECONDS[rule.frequency]
+    minutes = (rule.minutes or range(60)) if period_seconds <= 60 else [0]
+    seconds = (rule.seconds or range(60)) if period_seconds == 1 else [0]
+    groups: dict[int, list[int]] = {}
+    for period_start in _combine_times(rule.hours or range(24), minutes, seconds):
+        groups.setdefault(period_start % step_seconds, []).append(period_start)
+    return groups
 
 
 def _expand_clock_periods(rule: Rule, start: datetime, days: Iterator[int]) -> Iterator[tuple[int, int]]:
@@ -136,20 +142,11 @@ def _expand_clock_periods(rule: Rule, start: datetime, days: Iterator[int]) -> I
         return
     start_second = start.toordinal() * SECONDS_PER_DAY + start.hour * 3_600 + start.minute * 60 + start.second
     origin = start_second - start_second % period_seconds
-
-    # With the cache, each second of the day is examined at most once in the whole search.
-    @cache
-    def list_times(first_period_start: int) -> list[int]:
-        return [
-            period_start + offset
-            for period_start in range(first_period_start, SECONDS_PER_DAY, step_seconds)
-            if _passes_time_filters(rule, period_start)
-            for offset in offsets
-        ]
-
+    period_starts = _group_period_starts(rule, step_seconds)
     for day in days:
-        for second in list_times((origin - day * SECONDS_PER_DAY) % step_seconds):
-            yield day, second
+        for period_start in period_starts.get((origin - day * SECONDS_PER_DAY) % step_seconds, ()):
+            for offset in offsets:
+                yield day, period_start + offset
 
 
 def iterate_local_times(rule: Rule, start: datetime, search_date: date) -> Iterator[datetime]:

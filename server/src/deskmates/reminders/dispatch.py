@@ -19,7 +19,7 @@ from deskmates.users.records import save_record
 from deskmates.users.service import get_user
 
 # Bounds the time for which one transaction delays the writes of running chats.
-BATCH_SIZE = 250
+BATCH_SIZE = 500
 LATE_THRESHOLD = timedelta(minutes=2)
 
 ON_TIME_TITLE = LocalizedText(en="Reminder", es="Recordatorio", zh="提醒")
