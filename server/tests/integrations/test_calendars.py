@@ -1,6 +1,6 @@
 import pytest
 
-from deskmates.integrations.agenda import list_todays_events
+from deskmates.integrations.agenda import list_upcoming_events
 from dev.providers.sample_calls import WEEK
 from tests.integrations.workspace import read_fields
 
@@ -115,15 +115,19 @@ async def test_agenda_reads_only_allowed_calendars(workspace, server, user):
     await workspace.connect("google_calendar")
     await workspace.connect("outlook_calendar")
 
-    agenda = await list_todays_events(server.resources, user.id, ["google_calendar"], "UTC")
+    agenda = await list_upcoming_events(server.resources, user.id, ["google_calendar"], "UTC")
 
-    assert [event.title for event in agenda.events] == ["Design review", "Call with the accountant"]
+    assert [event.title for event in agenda.events] == [
+        "Design review",
+        "Call with the accountant",
+        "Lunch with Leo",
+    ]
 
 
 async def test_agenda_names_a_calendar_that_fails(workspace, fakes, server, user):
     await workspace.connect("google_calendar")
     fakes.oauth.revoke_grants()
 
-    agenda = await list_todays_events(server.resources, user.id, ["google_calendar"], "UTC")
+    agenda = await list_upcoming_events(server.resources, user.id, ["google_calendar"], "UTC")
 
     assert agenda.failed_account_names == ["demo@example.com (Google Calendar)"]

@@ -1,4 +1,4 @@
-"""Today's events, for the digest of a pulse routine."""
+"""Today's and tomorrow's events, for the digest of a pulse routine."""
 
 import asyncio
 from collections.abc import Sequence
@@ -11,7 +11,7 @@ from deskmates.core.resources import Resources
 from deskmates.integrations.access import StoredAccount, list_stored_accounts, require_working_accounts
 from deskmates.integrations.registry import PROVIDER_GROUPS
 from deskmates.integrations.toolsets.calendar.reading import fetch_account_events
-from deskmates.integrations.toolsets.calendar.types import CalendarEvent, Period
+from deskmates.integrations.toolsets.calendar.types import ONE_DAY, CalendarEvent, Period
 
 
 @dataclass(frozen=True)
@@ -22,7 +22,7 @@ class Agenda:
     failed_account_names: list[str]
 
 
-async def list_todays_events(
+async def list_upcoming_events(
     resources: Resources, user_id: UUID, allowed_integrations: Sequence[str], timezone: str
 ) -> Agenda:
     """Read every connected calendar that `allowed_integrations` admits. A failing one raises nothing."""
@@ -31,7 +31,7 @@ async def list_todays_events(
     if not providers:
         return agenda
     today = resources.clock.get_current_time().astimezone(ZoneInfo(timezone)).date()
-    period = Period.from_days(today, today, timezone)
+    period = Period.from_days(today, today + ONE_DAY, timezone)
 
     async def read_calendar(account: StoredAccount) -> None:
         try:
