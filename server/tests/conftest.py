@@ -3,12 +3,15 @@ from datetime import UTC, datetime
 
 import httpx2
 import pytest
+from pydantic import SecretStr
 
 from deskmates.core.settings import Settings
 from deskmates.migrations.runner import apply_migrations
 from dev.clock import OffsetClock
+from dev.images.server import start_image_api
 from dev.mail_sink import start_mail_sink
 from dev.model_server import start_model_server
+from tests.support.client import ADMIN_TOKEN, ApiClient
 from tests.support.databases import create_test_database
 from tests.support.fake_model import FakeModel
 from tests.support.nodes import PRODUCTION_COMMAND, ServerNode
@@ -76,6 +79,12 @@ async def mail_sink(settings):
 
 
 @pytest.fixture
+async def image_api(settings):
+    async with start_image_api(settings) as image_api:
+        yield image_api
+
+
+@pytest.fixture
 def extra_features():
     """Override this to hand in tools or job handlers."""
     return []
@@ -110,6 +119,12 @@ async def start_node(settings, model, http_client, tmp_path):
     yield start_node
     for node in nodes:
         await node.kill()
+
+
+@pytest.fixture
+def admin(server, settings):
+    settings.admin_token = SecretStr(ADMIN_TOKEN)
+    return ApiClient(server, ADMIN_TOKEN)
 
 
 @pytest.fixture

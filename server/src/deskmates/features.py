@@ -83,5 +83,5 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_guide_feature(),
         create_integrations_feature(resources),
         create_billing_feature(resources),
-        create_admin_feature(),
+        create_admin_feature(resources),
     ]

@@ -24,7 +24,8 @@ from deskmates.turns.schemas import (
     MessageSendRequest,
 )
 from deskmates.turns.service import cancel_turn, send_user_message
-from deskmates.users.sessions import SESSION_REVOKED, authenticate_token
+from deskmates.users.limits import LimitReachedError
+from deskmates.users.sessions import SESSION_REVOKED, authenticate_token, enforce_request_rate
 
 logger = structlog.get_logger()
 
@@ -32,6 +33,7 @@ RequestT = TypeVar("RequestT", bound=InputModel)
 
 # Far above the message limit, so that an oversized paste gets a coded error and not a disconnection.
 MAX_PACKET_BYTES = 8 * 1024 * 1024
+MAX_SOCKETS_PER_USER = 50
 MESSAGES_PER_USER = RateLimitItemPerMinute(240, namespace="message_per_user")
 
 
@@ -105,12 +107,22 @@ class RealtimeServer:
             await self.socket_server.enter_room(socket_id, f"session:{user_session.id}")
             # A revocation before the socket entered the room could not disconnect it.
             await self._resources.database.run_query(authenticate_token, token)
+            self._check_socket_limit(user_session.user_id)
         except Exception as exception:
             error = convert_exception(exception).to_response()
             raise socketio.exceptions.ConnectionRefusedError(error.message, error.model_dump()) from None
         await self.socket_server.save_session(socket_id, {"user_id": user_session.user_id})
         await self.socket_server.enter_room(socket_id, f"user:{user_session.user_id}")
         self._resources.signals.send_signal(DEVICE_CONNECTED, str(user_session.user_id))
+
+    def _check_socket_limit(self, user_id: UUID) -> None:
+        if not self._resources.settings.rate_limits_enabled:
+            return
+        sockets = list(self.socket_server.manager.get_participants("/", f"user:{user_id}"))
+        if len(sockets) >= MAX_SOCKETS_PER_USER:
+            raise LimitReachedError(
+                "socket_limit_reached", f"The account has reached the limit of {MAX_SOCKETS_PER_USER} sockets"
+            )
 
     async def _disconnect_session(self, session_id: str) -> None:
         for socket_id, _ in list(self.socket_server.manager.get_participants("/", f"session:{session_id}")):
@@ -129,6 +141,7 @@ class RealtimeServer:
         ) -> dict[str, Any]:
             try:
                 user_id = (await self.socket_server.get_session(socket_id))["user_id"]
+                await enforce_request_rate(self._resources, user_id)
                 acknowledgement = await handler(user_id, _parse_request(request_model, payload))
             except Exception as exception:
                 acknowledgement = ErrorAcknowledgement(error=convert_exception(exception).to_response())

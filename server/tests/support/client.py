@@ -6,6 +6,8 @@ from deskmates.agents.service import set_user_tier
 from dev.model_server import call_tool
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
+ADMIN_TOKEN = "test-admin-token"
+
 
 class SocketClient:
     """A device's socket. `events` holds every `(name, payload)` received."""

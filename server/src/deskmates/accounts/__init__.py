@@ -1,1 +1,1 @@
-"""Signup and sign-in."""
+"""Signup, sign-in and account deletion."""

@@ -4,11 +4,12 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 from fastapi.responses import HTMLResponse
 from limits import RateLimitItemPerDay, RateLimitItemPerHour, RateLimitItemPerMinute
 
-from deskmates.accounts import magic, service
+from deskmates.accounts import deletion, magic, service
 from deskmates.accounts.link_page import render_link_page
 from deskmates.accounts.mail import send_magic_mail
 from deskmates.accounts.passwords import hash_password, verify_password
 from deskmates.accounts.schemas import (
+    AccountDeletionRequest,
     AuthResponse,
     LoginRequest,
     MagicMailRequest,
@@ -106,3 +107,18 @@ async def set_password(
         await verify_password(request.current_password or "", user.password_hash)
     password_hash = await hash_password(request.password)
     await resources.database.run_transaction(service.set_password, user_session, password_hash)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(
+    resources: ResourcesDependency, user_session: CurrentSession, request: AccountDeletionRequest
+) -> None:
+    """Delete the account with all its records and files, and revoke its integrations."""
+    database = resources.database
+    user = await database.run_query(get_user, user_session.user_id)
+    await resources.rate_limiter.enforce_limit(PASSWORD_ATTEMPTS_PER_EMAIL, user.email)
+    if not request.code:
+        await verify_password(request.password or "", user.password_hash)
+        await database.run_transaction(deletion.delete_account, user_session)
+    elif not await database.run_transaction(deletion.delete_account_with_code, user_session, request.code):
+        raise magic.InvalidMagicCodeError

@@ -20,6 +20,7 @@ def _normalize_email(address: str) -> str:
 EmailAddress = Annotated[str, Field(max_length=320), AfterValidator(_normalize_email)]
 Password = Annotated[str, Field(max_length=128)]
 NewPassword = Annotated[Password, Field(min_length=8)]
+MagicCodeText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=20)]
 
 
 class DeviceLocale(InputModel):
@@ -48,7 +49,7 @@ class MagicMailRequest(InputModel):
 class MagicVerifyRequest(DeviceLocale):
     token: str | None = Field(default=None, max_length=200)
     email: EmailAddress | None = None
-    code: Annotated[str, StringConstraints(strip_whitespace=True, max_length=20)] | None = None
+    code: MagicCodeText | None = None
 
     @model_validator(mode="after")
     def require_token_or_code(self) -> Self:
@@ -62,6 +63,17 @@ class PasswordUpdate(InputModel):
     current_password: Password | None = Field(
         default=None, description="Not needed within 15 minutes of a magic sign-in."
     )
+
+
+class AccountDeletionRequest(InputModel):
+    password: Password | None = None
+    code: MagicCodeText | None = Field(default=None, description="The code from `POST /auth/magic`.")
+
+    @model_validator(mode="after")
+    def require_password_or_code(self) -> Self:
+        if not self.password and not self.code:
+            raise ValueError("either password or code is required")
+        return self
 
 
 class AuthResponse(ApiModel):

@@ -71,11 +71,17 @@ def log_in(session: DatabaseSession, email: str, verified_password_hash: str | N
     return start_session(session, user)
 
 
-def set_password(session: DatabaseSession, user_session: UserSession, password_hash: str) -> None:
-    """Store the new password and end the user's other sessions."""
+def get_session_user(session: DatabaseSession, user_session: UserSession) -> User:
+    """Lock the user, and raise `InvalidSessionError` if `user_session` no longer exists."""
     user = get_user(session, user_session.user_id)
     if find_record(session, UserSession, user.id, user_session.id) is None:
         raise InvalidSessionError("The session was revoked during the request")
+    return user
+
+
+def set_password(session: DatabaseSession, user_session: UserSession, password_hash: str) -> None:
+    """Store the new password and end the user's other sessions."""
+    user = get_session_user(session, user_session)
     user.password_hash = password_hash
     allocate_revision(session, user.id)
     revoke_all_sessions(session, user.id, excluded_id=user_session.id)

@@ -1,7 +1,10 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
+from fastapi.responses import PlainTextResponse
+from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
 
+from deskmates.accounts.schemas import EmailAddress
 from deskmates.admin import users
 from deskmates.admin.authentication import require_admin_token
 from deskmates.admin.schemas import AdminUserUpdate, PriceRegion, PriceRuleUpdate
@@ -17,7 +20,7 @@ router = APIRouter(prefix="/admin", tags=["admin"], dependencies=[Depends(requir
 
 
 @router.get("/users", response_model=Page[UserPublic])
-async def find_users(database: DatabaseDependency, email: str) -> RecordPage[User]:
+async def find_users(database: DatabaseDependency, email: EmailAddress) -> RecordPage[User]:
     return await database.run_query(users.find_users, email)
 
 
@@ -42,3 +45,9 @@ async def set_price_rule(
 async def delete_price_rule(database: DatabaseDependency, region: Region) -> None:
     """Return `region` to the default price."""
     await database.run_transaction(prices.delete_price_rule, region)
+
+
+@router.get("/metrics", response_class=PlainTextResponse)
+def get_metrics() -> PlainTextResponse:
+    """The Prometheus metrics of the process that answers."""
+    return PlainTextResponse(generate_latest(), media_type=CONTENT_TYPE_LATEST)

@@ -12,8 +12,8 @@ from deskmates.browsing.browser.chromium import find_browser_error
 from deskmates.core.resources import ResourcesDependency
 from deskmates.core.schemas import ApiModel
 from deskmates.core.settings import Settings
-from deskmates.integrations.service import list_available_names
 from deskmates.documents.programs import find_programs
+from deskmates.integrations.service import list_available_names
 from deskmates.llm.configs import build_server_config
 from deskmates.users.sessions import get_current_user_id
 

@@ -10,6 +10,7 @@ from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
 from deskmates.core.localization import LocalizedText
 from deskmates.users.edits import find_created_record
+from deskmates.users.limits import check_record_limit
 from deskmates.users.models import Tier, User
 from deskmates.users.records import delete_record, get_record, save_record
 from deskmates.users.service import allocate_revision, get_user
@@ -91,6 +92,7 @@ def create_agent(session: DatabaseSession, user_id: UUID, payload: AgentCreate) 
     if existing_agent := find_created_record(session, Agent, user_id, payload.id):
         return existing_agent
     _check_agent_limit(session, user_id)
+    check_record_limit(session, Agent, user_id)
     agent = Agent(user_id=user_id, created_at=session.current_time, **payload.model_dump(by_alias=False))
     save_record(session, agent)
     return agent

@@ -14,6 +14,8 @@ def _get_vendor_base_urls(settings: Settings) -> dict[ModelProvider, str]:
 
 def build_server_config(settings: Settings) -> ModelConfig | None:
     """Return the configuration of the server's own model, or None if it has none."""
+    # A snapshot, since the admin API can replace the address and the key while a database thread reads them.
+    settings = settings.model_copy()
     base_url = settings.llm_base_url or _get_vendor_base_urls(settings).get(settings.llm_provider)
     if not (base_url and settings.llm_model and (settings.llm_api_key or settings.llm_base_url)):
         return None

@@ -11,6 +11,7 @@ from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
 from deskmates.core.models import EditableRecord, SyncedRecord
 from deskmates.core.schemas import InputModel, Instant, PatchModel
+from deskmates.users.limits import check_record_limit
 from deskmates.users.models import Tombstone
 from deskmates.users.records import get_record, save_record
 from deskmates.users.service import get_user
@@ -65,6 +66,7 @@ def create_editable_record(
     """Create a record from `payload` and `extra_values`, once for each `payload.id`."""
     if existing_record := find_created_record(session, model, user_id, payload.id):
         return existing_record
+    check_record_limit(session, model, user_id)
     values = payload.model_dump(by_alias=False, exclude={"id", "updated_at"}) | extra_values
     record = model(id=payload.id, user_id=user_id, created_at=session.current_time)
     merge_changes(session, record, values, payload.updated_at)

@@ -8,16 +8,19 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlmodel import select
+from limits import RateLimitItemPerMinute
+from sqlmodel import col, select
 
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
-from deskmates.core.resources import DatabaseDependency
+from deskmates.core.resources import Resources, ResourcesDependency
 from deskmates.core.signals import Signal
 from deskmates.users.models import UserSession
 from deskmates.users.records import find_record
 
 SESSION_REVOKED = Signal("session_revoked")
+REQUESTS_PER_USER = RateLimitItemPerMinute(6_000, namespace="request_per_user")
+MAX_SESSION_COUNT = 1_000
 
 
 class InvalidSessionError(DeskmatesError):
@@ -29,9 +32,17 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode(errors="replace")).hexdigest()
 
 
+def _revoke_oldest_sessions(session: DatabaseSession, user_id: UUID) -> None:
+    statement = select(UserSession.id).filter_by(user_id=user_id).order_by(col(UserSession.created_at).desc())
+    for user_session_id in session.exec(statement.offset(MAX_SESSION_COUNT - 1)).all():
+        revoke_session(session, user_id, user_session_id)
+
+
 def create_session_token(
     session: DatabaseSession, user_id: UUID, password_reset_expires_at: datetime | None = None
 ) -> str:
+    if session.settings.rate_limits_enabled:
+        _revoke_oldest_sessions(session, user_id)
     token = secrets.token_urlsafe(32)
     session.add(
         UserSession(
@@ -66,11 +77,19 @@ def revoke_all_sessions(session: DatabaseSession, user_id: UUID, *, excluded_id:
             revoke_session(session, user_id, user_session.id)
 
 
+async def enforce_request_rate(resources: Resources, user_id: UUID) -> None:
+    """Count one HTTP request or socket event of the user."""
+    await resources.rate_limiter.enforce_limit(REQUESTS_PER_USER, str(user_id))
+
+
 async def get_current_session(
-    database: DatabaseDependency,
+    resources: ResourcesDependency,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
 ) -> UserSession:
-    return await database.run_query(authenticate_token, credentials.credentials if credentials else "")
+    token = credentials.credentials if credentials else ""
+    user_session = await resources.database.run_query(authenticate_token, token)
+    await enforce_request_rate(resources, user_session.user_id)
+    return user_session
 
 
 CurrentSession = Annotated[UserSession, Depends(get_current_session)]

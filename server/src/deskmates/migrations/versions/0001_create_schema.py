@@ -38,6 +38,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_revocations_due_at"), "revocations", ["due_at"], unique=False)
     op.create_table(
+        "setting_overrides",
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("value_json", sa.String(), nullable=False),
+        sa.Column("encrypted_value", sa.String(), nullable=True),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_setting_overrides")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
