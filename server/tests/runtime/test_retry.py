@@ -1,5 +1,10 @@
+from sqlmodel import select
+
+from deskmates.turns.lifecycle import recover_turn
+from deskmates.turns.models import Turn
 from dev.model_server import ScriptedReply, call_tool
-from tests.support.letters import LETTER
+from tests.support.letters import LETTER, wait_for_approval
+from tests.support.waiting import wait_until
 
 FAILURE = ScriptedReply(status_code=401)
 SEND_CALL = call_tool("send_letter", **LETTER)
@@ -54,6 +59,29 @@ async def test_retry_does_not_repeat_an_approved_call(user, agent, socket, model
 
     assert letters.sent_letters == [LETTER]
     assert (await user.list_messages(agent))[-1]["text"] == "Sent"
+
+
+async def test_abandoned_approved_call_has_an_unknown_outcome_and_is_not_retried(
+    server, user, agent, letters, wait_until_idle
+):
+    def recover_running_turn(session):
+        turn = session.exec(select(Turn).where(Turn.state == "running")).one()
+        recover_turn(session, turn)
+        return turn.id
+
+    letters.send_event.clear()
+    (card,) = (await user.run_tool(agent, "send_letter", **LETTER))["cards"]
+    await user.post(f"/approvals/{card['approvalId']}/approve")
+    await wait_until(lambda: letters.sent_letters)
+    turn_id = await server.database.run_transaction(recover_running_turn)
+    letters.send_event.set()
+
+    response = await user.post(f"/turns/{turn_id}/retry")
+    await wait_until_idle()
+
+    assert response.status_code == 204
+    assert (await wait_for_approval(user))["outcome"] == "unknown"
+    assert letters.sent_letters == [LETTER]
 
 
 async def test_retried_turn_reads_the_turns_that_followed_it(user, agent, socket, model, wait_until_idle):
