@@ -13,10 +13,23 @@ from deskmates.messages.models import Message
 FILLER_TEXT = "stored message " * 13
 
 
+def build_thread_rows(first_sequence: int, message_count: int) -> list[dict[str, Any]]:
+    """Build the columns of messages that alternate between the user and the agent."""
+    return [
+        {
+            "sequence": first_sequence + index,
+            "turn_sequence": first_sequence + index - index % 2,
+            "role": "agent" if index % 2 else "user",
+            "text": f"Message {index}: {FILLER_TEXT}",
+        }
+        for index in range(message_count)
+    ]
+
+
 def seed_thread(
     session: Session, agent_id: UUID, message_count: int, created_at: datetime, **column_values: Any
 ) -> None:
-    """Append `message_count` messages that alternate between the user and the agent."""
+    """Append `message_count` messages to the agent's thread."""
     agent = session.get_one(Agent, agent_id)
     first_sequence = agent.last_sequence + 1
     template = Message(
@@ -27,19 +40,10 @@ def seed_thread(
         role="user",
         timezone="UTC",
         created_at=created_at,
+        updated_at=created_at,
         **column_values,
     ).model_dump(exclude={"id"})
-    rows = [
-        template
-        | {
-            "sequence": first_sequence + index,
-            "turn_sequence": first_sequence + index - index % 2,
-            "role": "agent" if index % 2 else "user",
-            "text": f"Message {index}: {FILLER_TEXT}",
-            "updated_at": created_at,
-        }
-        for index in range(message_count)
-    ]
+    rows = [template | row for row in build_thread_rows(first_sequence, message_count)]
     session.connection().execute(insert(Message), rows)
     session.exec(
         update(Agent).filter_by(id=agent_id).values(last_sequence=Agent.last_sequence + message_count)
