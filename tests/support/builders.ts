@@ -69,6 +69,7 @@ export function buildMessage(overrides: Partial<MessagePublic> = {}): MessagePub
     stopped: false,
     error: null,
     toolCall: null,
+    undoState: null,
     cards: [],
     ...overrides,
   };

@@ -13,15 +13,19 @@ from deskmates.context_window.tool_selection import LOAD_TOOLS_TOOL
 from deskmates.core.health import router as health_router
 from deskmates.core.hooks import Hook
 from deskmates.core.resources import Resources
+from deskmates.documents.extractor import TextExtractor
 from deskmates.documents.feature import create_documents_feature
+from deskmates.exports.router import router as exports_router
 from deskmates.feature import Feature
 from deskmates.guide.feature import create_guide_feature
 from deskmates.handoffs.feature import create_handoffs_feature
+from deskmates.history.feature import create_history_feature
 from deskmates.images.feature import create_images_feature
 from deskmates.integrations.feature import create_integrations_feature
 from deskmates.jobs.router import router as jobs_router
 from deskmates.jobs.service import cancel_agent_jobs
 from deskmates.map_links.feature import create_map_links_feature
+from deskmates.memories.feature import create_memories_feature
 from deskmates.messages.router import router as messages_router
 from deskmates.messages.service import ThreadClearing
 from deskmates.model_keys.router import router as model_keys_router
@@ -29,6 +33,7 @@ from deskmates.notes.feature import create_notes_feature
 from deskmates.push.feature import create_push_feature
 from deskmates.reminders.feature import create_reminders_feature
 from deskmates.routines.feature import create_routines_feature
+from deskmates.search.feature import create_search_feature
 from deskmates.sync.router import router as sync_router
 from deskmates.tasks.feature import create_tasks_feature
 from deskmates.turns.hooks import TURN_HOOKS
@@ -50,6 +55,7 @@ def _create_base_feature() -> Feature:
             jobs_router,
             coins_router,
             sync_router,
+            exports_router,
         ],
         hooks=[
             Hook(AgentDeleting, cancel_agent_jobs),
@@ -67,6 +73,7 @@ def _create_model_feature() -> Feature:
 
 
 def create_features(resources: Resources, model_access: ModelAccess) -> list[Feature]:
+    extractor = TextExtractor(resources)
     return [
         _create_base_feature(),
         _create_model_feature(),
@@ -75,8 +82,11 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_routines_feature(resources),
         create_push_feature(resources),
         create_notes_feature(),
+        create_memories_feature(resources),
+        create_search_feature(resources, extractor),
+        create_history_feature(),
         create_map_links_feature(),
-        create_documents_feature(resources),
+        create_documents_feature(resources, extractor),
         create_browsing_feature(resources, model_access),
         create_images_feature(resources),
         create_handoffs_feature(resources),

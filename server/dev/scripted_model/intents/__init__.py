@@ -5,6 +5,7 @@ from dev.scripted_model.intents.documents import DOCUMENT_INTENTS
 from dev.scripted_model.intents.integrations import INTEGRATION_INTENTS
 from dev.scripted_model.intents.maintenance import MAINTENANCE_INTENTS
 from dev.scripted_model.intents.map_links import MAP_INTENTS
+from dev.scripted_model.intents.memories import MEMORY_INTENTS
 from dev.scripted_model.intents.records import RECORD_INTENTS
 from dev.scripted_model.intents.routines import ROUTINE_INTENTS
 from dev.scripted_model.intents.runtime import RUNTIME_INTENTS
@@ -14,6 +15,7 @@ INTENTS = [
     *MAINTENANCE_INTENTS,
     *DOCUMENT_INTENTS,
     *RUNTIME_INTENTS,
+    *MEMORY_INTENTS,
     *INTEGRATION_INTENTS,
     *ROUTINE_INTENTS,
     *MAP_INTENTS,

@@ -37,6 +37,11 @@ class PreparedFile:
     properties: FileProperties
 
 
+@dataclass(frozen=True)
+class AttachmentCreated:
+    attachment: Attachment
+
+
 async def validate_content(resources: Resources, content: bytes) -> FileProperties:
     if len(content) > MAX_FILE_BYTES:
         raise FileTooLargeError
@@ -92,6 +97,7 @@ def create_attachment(
     save_record(session, attachment)
     session.flush()
     link_stored_file(session, attachment.storage_key, attachment.id)
+    session.run_hooks(AttachmentCreated(attachment))
     return attachment
 
 

@@ -18,8 +18,7 @@ from deskmates.jobs.service import JobEnded
 from deskmates.turns.service import UserMessageStored
 
 
-def create_documents_feature(resources: Resources) -> Feature:
-    extractor = TextExtractor(resources)
+def create_documents_feature(resources: Resources, extractor: TextExtractor) -> Feature:
     return Feature(
         routers=[attachments_router, router, create_text_router(extractor)],
         tools=[*create_read_tools(resources, extractor), *create_write_tools(resources)],

@@ -11,6 +11,7 @@ from deskmates.core.models import SyncedRecord
 MessageRole = Literal["user", "agent", "tool", "handoff"]
 MessageStatus = Literal["pending", "sent", "streaming", "done", "failed"]
 ToolCallStatus = Literal["running", "succeeded", "failed", "approval_pending", "interrupted"]
+UndoState = Literal["available", "undone"]
 
 
 class StoredToolCall(TypedDict):
@@ -57,5 +58,6 @@ class Message(SyncedRecord, table=True):
 
     tool_call: StoredToolCall | None = Field(default=None, sa_type=JSON(none_as_null=True))
     tool_effect: str | None = None
+    undo_state: UndoState | None = Field(default=None, sa_type=String)
     has_untrusted_content: bool = False
     provider_data: dict[str, Any] | None = Field(default=None, sa_type=JSON(none_as_null=True))

@@ -6,7 +6,7 @@ from pydantic import Field
 from typing_extensions import TypeAliasType
 
 from deskmates.core.schemas import MAX_INTEGER, ApiModel, ErrorResponse, InputModel
-from deskmates.messages.models import MessageRole, MessageStatus, ToolCallStatus
+from deskmates.messages.models import MessageRole, MessageStatus, ToolCallStatus, UndoState
 
 # The OpenAPI document defines this name as the union of all `Card` subclasses.
 MessageCard = TypeAliasType("MessageCard", dict[str, Any])
@@ -32,6 +32,7 @@ class MessagePublic(ApiModel):
     stopped: bool
     error: ErrorResponse | None
     tool_call: ToolCallPublic | None
+    undo_state: UndoState | None = Field(description="Set if the call changed a record that has Undo.")
     cards: list[MessageCard]
     created_at: datetime
     revision: int

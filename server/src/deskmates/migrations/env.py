@@ -6,6 +6,7 @@ from sqlmodel import AutoString, SQLModel, UTCDateTime
 import deskmates.features  # noqa: F401  (imports every table)
 from deskmates.core.engine import create_database_engine
 from deskmates.core.settings import load_settings
+from deskmates.search.full_text import INDEX_NAME
 
 
 def render_column_type(_kind: str, item: object, _context: object) -> str | Literal[False]:
@@ -17,6 +18,11 @@ def render_column_type(_kind: str, item: object, _context: object) -> str | Lite
     return False
 
 
+def is_declared_by_model(name: str | None, _kind: str, _parent_names: object) -> bool:
+    """The full-text index exists only in its migration."""
+    return name is None or not name.startswith(INDEX_NAME)
+
+
 engine = create_database_engine(context.config.attributes.get("settings") or load_settings())
 with engine.connect() as connection:
     if engine.name == "sqlite":
@@ -25,6 +31,7 @@ with engine.connect() as connection:
     context.configure(
         connection=connection,
         target_metadata=SQLModel.metadata,
+        include_name=is_declared_by_model,
         render_as_batch=True,
         render_item=render_column_type,
         transactional_ddl=True,

@@ -6,6 +6,7 @@ from deskmates.agents.schemas import AgentPublic
 from deskmates.attachments.schemas import AttachmentPublic
 from deskmates.core.schemas import ApiModel
 from deskmates.jobs.schemas import JobPublic
+from deskmates.memories.schemas import MemoryPublic
 from deskmates.messages.schemas import MessagePublic
 from deskmates.notes.schemas import NotePublic
 from deskmates.reminders.schemas import ReminderPublic
@@ -31,6 +32,7 @@ class SyncPage(ApiModel):
     reminders: list[ReminderPublic] = []
     routines: list[RoutinePublic] = []
     notes: list[NotePublic] = []
+    memories: list[MemoryPublic] = []
     jobs: list[JobPublic] = []
     approvals: list[ApprovalPublic] = []
     attachments: list[AttachmentPublic] = []

@@ -10,6 +10,7 @@ from deskmates.core.database import DatabaseSession
 from deskmates.core.models import SyncedRecord
 from deskmates.core.pagination import InvalidCursorError
 from deskmates.jobs.models import Job
+from deskmates.memories.models import Memory
 from deskmates.messages.models import Message
 from deskmates.notes.models import Note
 from deskmates.reminders.models import Reminder
@@ -32,6 +33,7 @@ SYNCED_MODELS: dict[str, SyncedModel] = {
     "reminders": Reminder,
     "routines": Routine,
     "notes": Note,
+    "memories": Memory,
     "jobs": Job,
     "approvals": Approval,
     "attachments": Attachment,

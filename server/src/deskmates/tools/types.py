@@ -1,5 +1,5 @@
-from collections.abc import Awaitable, Callable, Sequence
-from dataclasses import dataclass
+from collections.abc import Awaitable, Callable, Mapping, Sequence
+from dataclasses import dataclass, field
 from functools import cached_property
 from typing import Any, Generic, Literal, TypeVar
 from uuid import UUID
@@ -56,6 +56,10 @@ class ToolResult:
     content: object
     cards: Sequence[Card] = ()
     attachment_ids: Sequence[UUID] = ()
+    # Like `returns_untrusted_content`, for a tool whose results only sometimes hold third-party text.
+    is_untrusted: bool = False
+    # What History shows in place of the arguments, if the tool filled some in, such as a reply's recipients.
+    resolved_arguments: Mapping[str, object] = field(default_factory=dict)
 
 
 class ApprovalField(ApiModel):

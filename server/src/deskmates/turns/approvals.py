@@ -59,7 +59,7 @@ class ApprovalClosed:
     approval: Approval
 
 
-def _build_default_field(name: str, value: object) -> ApprovalField:
+def build_default_field(name: str, value: object) -> ApprovalField:
     if isinstance(value, str) or (isinstance(value, list) and all(isinstance(item, str) for item in value)):
         return ApprovalField(name=name, value=value, editable=True)
     return ApprovalField(name=name, value=orjson.dumps(value).decode())
@@ -68,7 +68,7 @@ def _build_default_field(name: str, value: object) -> ApprovalField:
 def build_default_preview(arguments: ToolArguments) -> ApprovalPreview:
     """Show every argument that has a value. Only text and lists of text can be edited."""
     fields = [
-        _build_default_field(name, value)
+        build_default_field(name, value)
         for name, value in arguments.model_dump(mode="json").items()
         if value is not None
     ]

@@ -1,6 +1,7 @@
 """The user's decision on an approval."""
 
 from collections.abc import Mapping
+from dataclasses import dataclass
 from uuid import UUID
 
 import orjson
@@ -34,6 +35,13 @@ FieldEdits = Mapping[str, str | list[str]]
 
 class ApprovalClosedError(InvalidStateError):
     code = "approval_closed"
+
+
+@dataclass(frozen=True)
+class JobApprovalGranted:
+    """Passed to hooks when the user approves an action that a job carries out itself."""
+
+    approval: Approval
 
 
 def _apply_edits(approval: Approval, edits: FieldEdits, tools: Mapping[str, Tool]) -> None:
@@ -97,6 +105,8 @@ def approve_call(
     _record_decision(session, agent, approval, "approved")
     if changes:
         _apply_edits(approval, changes, tools)
+    if approval.job_id:
+        session.run_hooks(JobApprovalGranted(approval))
     _enqueue_decision_turn(session, agent, approval, "edited and approved" if changes else "approved")
     return approval
 

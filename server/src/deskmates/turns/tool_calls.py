@@ -33,6 +33,13 @@ class TurnStoppedError(Exception):
 
 
 @dataclass(frozen=True)
+class DatabaseToolStarting:
+    """Passed to hooks in the tool's transaction, before it runs."""
+
+    tool: DatabaseTool[Any]
+
+
+@dataclass(frozen=True)
 class _CallRequest:
     call: ToolCall
     # Further fields of the call's message.
@@ -103,6 +110,7 @@ def _run_database_tool(
     arguments: ToolArguments,
 ) -> None:
     message = _start_call(session, turn, request)
+    session.run_hooks(DatabaseToolStarting(tool))
     result = tool.run(session, context, arguments)
     store_call_result(session, turn, message.id, result, is_untrusted=tool.returns_untrusted_content)
 

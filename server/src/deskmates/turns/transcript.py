@@ -1,6 +1,7 @@
 """The messages that a turn writes."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from itertools import takewhile
 from typing import Any
 from uuid import UUID
@@ -21,6 +22,15 @@ from deskmates.turns.models import Approval, Turn
 from deskmates.turns.restrictions import require_confirmation_in_next_turn
 from deskmates.turns.schemas import ToolCallEvent
 from deskmates.users.records import delete_record, find_record, get_record, save_record
+
+
+@dataclass(frozen=True)
+class ToolCallEnded:
+    """Passed to hooks in the transaction that stores a call's result, before `message` is published."""
+
+    turn: Turn
+    message: Message
+    resolved_arguments: Mapping[str, object]
 
 
 def append_turn_message(
@@ -92,12 +102,18 @@ def _store_approval_outcome(session: DatabaseSession, turn: Turn, message: Messa
 
 
 def _end_call(
-    session: DatabaseSession, turn: Turn, message: Message, status: ToolCallStatus, result: str
+    session: DatabaseSession,
+    turn: Turn,
+    message: Message,
+    status: ToolCallStatus,
+    result: str,
+    resolved_arguments: Mapping[str, object] | None = None,
 ) -> None:
     assert message.tool_call is not None
     message.tool_call = {**message.tool_call, "status": status, "result": result}
     save_record(session, message)
     _store_approval_outcome(session, turn, message)
+    session.run_hooks(ToolCallEnded(turn, message, resolved_arguments or {}))
     publish_tool_call(session, turn, message)
 
 
@@ -114,10 +130,10 @@ def store_call_result(
     message.status = "done"
     message.cards = serialize_cards(result.cards)
     message.attachments = [str(attachment_id) for attachment_id in result.attachment_ids]
-    message.has_untrusted_content = is_untrusted
-    turn.has_untrusted_content |= is_untrusted
+    message.has_untrusted_content = is_untrusted or result.is_untrusted
+    turn.has_untrusted_content |= message.has_untrusted_content
     content = result.content if isinstance(result.content, str) else orjson.dumps(result.content).decode()
-    _end_call(session, turn, message, status, content)
+    _end_call(session, turn, message, status, content, result.resolved_arguments)
 
 
 def store_call_failure(

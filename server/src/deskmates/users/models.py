@@ -29,6 +29,8 @@ class User(Record, table=True):
     coin_balance: int = 0
     # The id of the personal model key. Without one, a reply needs no query for it.
     byok_key_ref: UUID | None = None
+    # Set with the first memory. Until then, a reply needs no query for memories.
+    has_saved_memories: bool = False
     revision: int = 0
     # The revision at the latest restore from a backup. Sync cursors issued before it are invalid.
     restored_revision: int = 0

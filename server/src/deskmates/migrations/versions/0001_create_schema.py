@@ -58,6 +58,7 @@ def upgrade() -> None:
         sa.Column("quiet_hours", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("coin_balance", sa.Integer(), nullable=False),
         sa.Column("byok_key_ref", sa.Uuid(), nullable=True),
+        sa.Column("has_saved_memories", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("restored_revision", sa.Integer(), nullable=False),
         sa.CheckConstraint("coin_balance >= 0", name=op.f("ck_users_coin_balance_not_negative")),
@@ -279,6 +280,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rewards_user_id_state"), "rewards", ["user_id", "state"], unique=False)
     op.create_table(
+        "search_partitions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_search_partitions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_partitions")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_search_partitions_user_id")),
+    )
+    op.create_table(
         "tombstones",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("record_type", sa.String(), nullable=False),
@@ -306,6 +318,42 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_user_sessions_token_hash")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=True),
+        sa.Column("agent_name", sa.String(), nullable=False),
+        sa.Column("message_sequence", sa.Integer(), nullable=True),
+        sa.Column("origin", sa.String(), nullable=False),
+        sa.Column("tool_name", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("error_code", sa.String(), nullable=True),
+        sa.Column("account", sa.String(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fields", sa.JSON(), nullable=False),
+        sa.Column("record_type", sa.String(), nullable=True),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("record_title", sa.String(), nullable=True),
+        sa.Column("snapshot_before", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("snapshot_after", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("undo_state", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["agents.id"], name=op.f("fk_actions_agent_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_actions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_actions")),
+    )
+    op.create_index(
+        op.f("ix_actions_agent_id_created_at_id"), "actions", ["agent_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_actions_record_id"), "actions", ["record_id"], unique=False)
+    op.create_index(
+        op.f("ix_actions_user_id_created_at_id"), "actions", ["user_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "approvals",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -434,6 +482,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_user_id_revision"), "jobs", ["user_id", "revision"], unique=False)
     op.create_table(
+        "memories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_timestamps", sa.JSON(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("source", sa.String(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=True),
+        sa.Column("message_sequence", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["agents.id"], name=op.f("fk_memories_agent_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memories_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memories")),
+    )
+    op.create_index(op.f("ix_memories_agent_id"), "memories", ["agent_id"], unique=False)
+    op.create_index(
+        op.f("ix_memories_user_id_created_at_id"), "memories", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_memories_user_id_revision"), "memories", ["user_id", "revision"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -458,6 +531,7 @@ def upgrade() -> None:
         sa.Column("timezone", sa.String(), nullable=False),
         sa.Column("tool_call", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("tool_effect", sa.String(), nullable=True),
+        sa.Column("undo_state", sa.String(), nullable=True),
         sa.Column("has_untrusted_content", sa.Boolean(), nullable=False),
         sa.Column("provider_data", sa.JSON(none_as_null=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -570,6 +644,35 @@ def upgrade() -> None:
         op.f("ix_routines_user_id_created_at_id"), "routines", ["user_id", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_routines_user_id_revision"), "routines", ["user_id", "revision"], unique=False)
+    op.create_table(
+        "search_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("extraction_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["attachments.id"], name=op.f("fk_search_files_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_search_files_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_files")),
+    )
+    op.create_index(
+        op.f("ix_search_files_extraction_due_at"),
+        "search_files",
+        ["extraction_due_at"],
+        unique=False,
+        sqlite_where=sa.text("extraction_due_at IS NOT NULL"),
+        postgresql_where=sa.text("extraction_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_files_user_id_revision"), "search_files", ["user_id", "revision"], unique=False
+    )
     op.create_table(
         "stored_files",
         sa.Column("key", sa.String(), nullable=False),
@@ -758,6 +861,95 @@ def upgrade() -> None:
         op.f("ix_push_tickets_notification_id"), "push_tickets", ["notification_id"], unique=False
     )
     op.create_index(op.f("ix_push_tickets_user_id"), "push_tickets", ["user_id"], unique=False)
+    op.create_table(
+        "search_documents",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("terms", sa.String(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("note_id", sa.Uuid(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("reminder_id", sa.Uuid(), nullable=True),
+        sa.Column("memory_id", sa.Uuid(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["attachments.id"], name=op.f("fk_search_documents_file_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["memory_id"], ["memories.id"], name=op.f("fk_search_documents_memory_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_search_documents_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_search_documents_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reminder_id"],
+            ["reminders.id"],
+            name=op.f("fk_search_documents_reminder_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_search_documents_task_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_search_documents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_documents")),
+    )
+    op.create_index(
+        op.f("ix_search_documents_file_id"),
+        "search_documents",
+        ["file_id"],
+        unique=False,
+        sqlite_where=sa.text("file_id IS NOT NULL"),
+        postgresql_where=sa.text("file_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_documents_memory_id"),
+        "search_documents",
+        ["memory_id"],
+        unique=False,
+        sqlite_where=sa.text("memory_id IS NOT NULL"),
+        postgresql_where=sa.text("memory_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_documents_message_id"),
+        "search_documents",
+        ["message_id"],
+        unique=False,
+        sqlite_where=sa.text("message_id IS NOT NULL"),
+        postgresql_where=sa.text("message_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_documents_note_id"),
+        "search_documents",
+        ["note_id"],
+        unique=False,
+        sqlite_where=sa.text("note_id IS NOT NULL"),
+        postgresql_where=sa.text("note_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_documents_reminder_id"),
+        "search_documents",
+        ["reminder_id"],
+        unique=False,
+        sqlite_where=sa.text("reminder_id IS NOT NULL"),
+        postgresql_where=sa.text("reminder_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_documents_task_id"),
+        "search_documents",
+        ["task_id"],
+        unique=False,
+        sqlite_where=sa.text("task_id IS NOT NULL"),
+        postgresql_where=sa.text("task_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_search_documents_user_id_id"), "search_documents", ["user_id", "id"], unique=False
+    )
     op.create_table(
         "webhook_events",
         sa.Column("id", sa.Uuid(), nullable=False),

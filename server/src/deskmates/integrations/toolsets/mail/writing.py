@@ -22,7 +22,7 @@ from deskmates.integrations.toolsets.mail.types import (
     OutgoingMail,
 )
 from deskmates.tools.errors import InvalidToolArgumentsError
-from deskmates.tools.types import ApprovalPreview
+from deskmates.tools.types import ApprovalPreview, ToolResult
 
 MAX_SUBJECT_LENGTH = 255
 
@@ -110,14 +110,27 @@ async def preview_mail(call: MailCall, arguments: ComposeMailArguments) -> Appro
     )
 
 
+def _build_result(mail: OutgoingMail, **content: object) -> ToolResult:
+    resolved_arguments = {
+        "to": mail.to,
+        "cc": mail.cc,
+        "bcc": mail.bcc,
+        "subject": mail.subject,
+        "body": mail.body,
+        "attachments": [file.name for file in mail.attachments],
+    }
+    return ToolResult(content, resolved_arguments=resolved_arguments)
+
+
 async def send_mail(call: MailCall, arguments: ComposeMailArguments) -> object:
     mail = await _compose_mail(call, arguments)
-    return {"status": "sent", "to": mail.to, "warnings": await call.service.send_mail(mail)}
+    return _build_result(mail, status="sent", to=mail.to, warnings=await call.service.send_mail(mail))
 
 
 async def draft_mail(call: MailCall, arguments: ComposeMailArguments) -> object:
-    await call.service.save_draft(await _compose_mail(call, arguments))
-    return {"status": "draft_saved"}
+    mail = await _compose_mail(call, arguments)
+    await call.service.save_draft(mail)
+    return _build_result(mail, status="draft_saved")
 
 
 async def preview_mail_deletion(call: MailCall, arguments: TrashMailArguments) -> ApprovalPreview:

@@ -1,0 +1,1 @@
+"""A ZIP of one user's records and files."""

@@ -1,0 +1,1 @@
+"""What agents did in the user's name, and Undo."""

@@ -1,0 +1,1 @@
+"""Lasting facts about the user, which all of their text agents read."""

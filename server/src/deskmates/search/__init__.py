@@ -1,0 +1,1 @@
+"""Full-text search over one user's messages, records and files."""

@@ -1,0 +1,70 @@
+"""The only code that knows the full-text engine: FTS5 on SQLite, a GIN index on PostgreSQL.
+
+Migration 0003 creates both over `search_documents.terms`.
+"""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import col, func, select
+
+from deskmates.core.database import DatabaseSession
+from deskmates.search.models import SearchDocument, SearchKind, SearchPartition
+from deskmates.search.sources import SOURCES
+from deskmates.search.terms import QueryTerm
+
+# Names the FTS5 table and the GIN index, and starts the names of FTS5's own tables.
+INDEX_NAME = "search_index"
+# A PostgreSQL tsvector holds less than 1 MiB.
+MAX_TERMS_BYTES = 1_000_000
+MAX_DOCUMENT_ID = 2**63 - 1
+
+_SQLITE_CONDITION = text(
+    "id IN (SELECT rowid FROM search_index WHERE search_index MATCH :expression AND rowid < :before_id "
+    "ORDER BY rowid DESC LIMIT :row_limit)"
+)
+_POSTGRESQL_CONDITION = text("array_to_tsvector(string_to_array(terms, ' ')) @@ CAST(:expression AS tsquery)")
+
+
+def _encode_term(partition_id: int, term: str) -> str:
+    return f"{partition_id}t{term}"
+
+
+def _encode_kind(partition_id: int, kind: SearchKind) -> str:
+    return f"{partition_id}k{kind}"
+
+
+def encode_terms(partition_id: int, kind: SearchKind, terms: Sequence[str]) -> str:
+    """Build the value of `SearchDocument.terms`."""
+    tokens = [_encode_kind(partition_id, kind), *(_encode_term(partition_id, term) for term in terms)]
+    return " ".join(tokens).encode()[:MAX_TERMS_BYTES].decode(errors="ignore").rstrip()
+
+
+def find_documents(
+    session: DatabaseSession,
+    partition: SearchPartition,
+    terms: Sequence[QueryTerm],
+    kind: SearchKind | None,
+    *,
+    before_id: int,
+    row_limit: int,
+) -> Sequence[tuple[int, SearchKind, UUID]]:
+    """List the document id, kind and record id of documents that hold all `terms`, newest first."""
+    # A term holds no ASCII punctuation, so it cannot end its quotes.
+    tokens = [(_encode_term(partition.id, term.text), term.is_prefix) for term in terms]
+    if kind:
+        tokens.append((_encode_kind(partition.id, kind), False))
+    if session.get_bind().dialect.name == "sqlite":
+        expression = " AND ".join(f'"{token}"' + "*" * is_prefix for token, is_prefix in tokens)
+        condition = _SQLITE_CONDITION.bindparams(
+            expression=expression, before_id=before_id, row_limit=row_limit
+        )
+    else:
+        expression = " & ".join(f"'{token}'" + ":*" * is_prefix for token, is_prefix in tokens)
+        condition = _POSTGRESQL_CONDITION.bindparams(expression=expression)
+    record_id = func.coalesce(*(source.reference_column for source in SOURCES.values()))
+    statement = select(col(SearchDocument.id), col(SearchDocument.kind), record_id).where(
+        condition, SearchDocument.user_id == partition.user_id, SearchDocument.id < before_id
+    )
+    return session.exec(statement.order_by(col(SearchDocument.id).desc()).limit(row_limit)).all()
