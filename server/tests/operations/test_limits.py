@@ -6,9 +6,12 @@ import socketio
 from limits import RateLimitItemPerHour
 
 from deskmates import realtime
+from deskmates.attachments import quota
 from deskmates.users import sessions
 from deskmates.users.limits import RECORD_LIMITS
 from tests.support.assertions import assert_error
+from tests.support.files import post_file
+from tests.support.uploads import upload_image
 
 RECORD_CASES = [
     ("tasks", {"title": "Pay"}, "task_limit_reached"),
@@ -68,6 +71,22 @@ async def test_archived_agents_are_limited(user, agent, set_record_limit):
     await user.patch(f"/agents/{agent['id']}", {"archived": True})
 
     assert_error(await user.post("/agents", {"name": "Bob"}), 403, "archived_agent_limit_reached")
+
+
+async def test_file_count_is_limited(user, set_record_limit):
+    set_record_limit("attachments", 1)
+    _, content = await upload_image(user)
+
+    assert_error(await post_file(user, content), 403, "file_limit_reached")
+
+
+async def test_upload_beyond_the_storage_limit_is_not_written(user, settings, monkeypatch):
+    _, content = await upload_image(user)
+    monkeypatch.setattr(quota, "MAX_STORAGE_BYTES", 2 * len(content) - 1)
+    expected_paths = set(settings.data_directory.glob("*/*"))
+
+    assert_error(await post_file(user, content), 403, "storage_limit_reached")
+    assert set(settings.data_directory.glob("*/*")) == expected_paths
 
 
 async def test_request_rate_is_limited_for_each_user(settings, user, other_user, low_request_rate):

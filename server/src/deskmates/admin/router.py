@@ -1,13 +1,13 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Query
 from fastapi.responses import PlainTextResponse
 from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
 
-from deskmates.accounts.schemas import EmailAddress
 from deskmates.admin import users
 from deskmates.admin.authentication import require_admin_token
-from deskmates.admin.schemas import AdminUserUpdate, PriceRegion, PriceRuleUpdate
+from deskmates.admin.schemas import AdminUserUpdate, PriceRegion, PriceRuleUpdate, UserQuery
 from deskmates.core.pagination import Page, RecordPage
 from deskmates.core.resources import DatabaseDependency
 from deskmates.images import prices
@@ -20,8 +20,8 @@ router = APIRouter(prefix="/admin", tags=["admin"], dependencies=[Depends(requir
 
 
 @router.get("/users", response_model=Page[UserPublic])
-async def find_users(database: DatabaseDependency, email: EmailAddress) -> RecordPage[User]:
-    return await database.run_query(users.find_users, email)
+async def find_users(database: DatabaseDependency, query: Annotated[UserQuery, Query()]) -> RecordPage[User]:
+    return await database.run_query(users.find_users, query.email)
 
 
 @router.patch("/users/{user_id}", response_model=UserPublic)

@@ -15,6 +15,10 @@ class PriceRuleUpdate(InputModel):
     coins_per_image: int = Field(ge=1, le=MAX_COINS_PER_IMAGE, strict=True)
 
 
+class UserQuery(InputModel):
+    email: str = Field(max_length=320)
+
+
 class AdminUserUpdate(PatchModel):
     tier: Tier = declare_optional()
     region: Region = declare_optional()

@@ -11,7 +11,7 @@ from deskmates.users.service import allocate_revision, get_user
 
 
 def find_users(session: DatabaseSession, email: str) -> RecordPage[User]:
-    users = session.exec(select(User).where(User.email == email)).all()
+    users = session.exec(select(User).where(User.email == email.strip().lower())).all()
     return RecordPage(users, next_cursor=None)
 
 

@@ -8,6 +8,7 @@ from limits import RateLimitItemPerMinute
 
 from deskmates.attachments import service
 from deskmates.attachments.models import Attachment
+from deskmates.attachments.quota import check_file_quota
 from deskmates.attachments.schemas import AttachmentPublic
 from deskmates.attachments.uploads import describe_upload_body, read_upload
 from deskmates.core.pagination import Page, PageQuery, RecordPage, list_records
@@ -50,6 +51,7 @@ async def upload_attachment(
     fields, content = await read_upload(request)
     if attachment := await resources.database.run_query(find_created_record, Attachment, user_id, fields.id):
         return attachment
+    await resources.database.run_query(check_file_quota, user_id, len(content))
     prepared_file = await service.prepare_file(resources, content, fields.file_name or "")
     return await resources.database.run_transaction(
         service.create_attachment, user_id, prepared_file, attachment_id=fields.id, ocr_text=fields.ocr_text

@@ -8,6 +8,7 @@ from deskmates.attachments.formats import MAX_FILE_BYTES, FileProperties
 from deskmates.attachments.inspection import inspect_file
 from deskmates.attachments.models import Attachment
 from deskmates.attachments.names import normalize_file_name
+from deskmates.attachments.quota import check_file_quota
 from deskmates.attachments.stored_files import FILES_RELEASED, link_stored_file, write_stored_file
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
@@ -77,6 +78,7 @@ def create_attachment(
     attachment_id = attachment_id or uuid4()
     if existing_attachment := find_created_record(session, Attachment, user_id, attachment_id):
         return existing_attachment
+    check_file_quota(session, user_id, prepared_file.size_bytes)
     attachment = Attachment(
         id=attachment_id,
         user_id=user_id,

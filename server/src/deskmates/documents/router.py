@@ -13,9 +13,11 @@ from deskmates.core.schemas import ApiModel
 from deskmates.documents.exports import export_attachment, export_reply
 from deskmates.documents.extractor import TextExtractor
 from deskmates.documents.previews import read_preview
+from deskmates.users.rates import limit_user_rate
 from deskmates.users.sessions import CurrentUserId
 
 EXPORT_LIMIT = RateLimitItemPerMinute(20, namespace="pdf_exports")
+TEXT_LIMIT = RateLimitItemPerMinute(120, namespace="file_texts")
 
 router = APIRouter(tags=["attachments"])
 
@@ -27,7 +29,7 @@ class AttachmentText(ApiModel):
 def create_text_router(extractor: TextExtractor) -> APIRouter:
     text_router = APIRouter(tags=["attachments"])
 
-    @text_router.get("/attachments/{attachment_id}/text")
+    @text_router.get("/attachments/{attachment_id}/text", dependencies=[limit_user_rate(TEXT_LIMIT)])
     async def get_attachment_text(attachment: OwnedAttachment) -> AttachmentText:
         return AttachmentText(text=await extractor.read_text(attachment))
 
