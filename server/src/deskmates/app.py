@@ -41,7 +41,7 @@ class Adapters:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Create the application. The database must be migrated before it starts."""
     resources = Resources(settings, adapters.clock)
-    model_access = ModelAccess(resources, MultiProviderClient())
+    model_access = ModelAccess(resources, MultiProviderClient(lambda: resources.http_session))
     features = create_features(resources, model_access)
     features += [create_feature(resources) for create_feature in adapters.extra_features]
 
@@ -77,7 +77,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(resources.close)
-            stack.push_async_callback(model_access.client.close)
             stack.push_async_callback(summarizer.close)
             await stack.enter_async_context(resources.signals)
             for feature in features:

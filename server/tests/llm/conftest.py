@@ -1,3 +1,4 @@
+import aiohttp
 import pytest
 
 from deskmates.llm.clients import MultiProviderClient
@@ -42,6 +43,5 @@ def provider(request):
 
 @pytest.fixture
 async def caller(provider, model):
-    client = MultiProviderClient()
-    yield ModelCaller(client, provider, model.base_url)
-    await client.close()
+    async with aiohttp.ClientSession() as http_session:
+        yield ModelCaller(MultiProviderClient(lambda: http_session), provider, model.base_url)

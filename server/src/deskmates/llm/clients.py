@@ -2,16 +2,22 @@
 
 import asyncio
 import random
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import replace
 
+import aiohttp
+
 from deskmates.core.settings import ModelProvider
+from deskmates.llm.anthropic_messages.client import stream_message
+from deskmates.llm.chat_completions.client import stream_chat_completion
 from deskmates.llm.errors import PERSONAL_KEY_ERROR_TYPES, ModelError, ModelTimeoutError, TransientModelError
+from deskmates.llm.listings import list_anthropic_models, list_openai_models
 from deskmates.llm.provider_data import adapt_request, tag_provider_data
+from deskmates.llm.responses.client import stream_response
 from deskmates.llm.tokens import estimate_usage
+from deskmates.llm.transport import ModelTransport
 from deskmates.llm.types import (
-    ModelClient,
     ModelConfig,
     ModelDescription,
     ModelReply,
@@ -24,22 +30,14 @@ MAX_RETRY_DELAY_SECONDS = 30
 # Ends a stream whose keep-alive events prevent the stall timeout.
 REQUEST_TIMEOUT_SECONDS = 600
 
+StreamFunction = Callable[[ModelTransport, ModelRequest, TextListener], Awaitable[ModelReply]]
 
-def _create_client(provider: ModelProvider) -> ModelClient:
-    # An SDK is imported on first use, since each adds about half a second to start-up.
-    match provider:
-        case "openai":
-            from deskmates.llm.responses.client import ResponsesClient
-
-            return ResponsesClient()
-        case "anthropic":
-            from deskmates.llm.anthropic_messages.client import AnthropicMessagesClient
-
-            return AnthropicMessagesClient()
-        case "gemini" | "openai_compatible":
-            from deskmates.llm.chat_completions.client import ChatCompletionsClient
-
-            return ChatCompletionsClient()
+_STREAM_FUNCTIONS: Mapping[ModelProvider, StreamFunction] = {
+    "openai": stream_response,
+    "anthropic": stream_message,
+    "gemini": stream_chat_completion,
+    "openai_compatible": stream_chat_completion,
+}
 
 
 @asynccontextmanager
@@ -67,9 +65,10 @@ def _remove_nul_characters(text: str) -> str:
 
 
 async def _stream_with_retries(
-    client: ModelClient, config: ModelConfig, request: ModelRequest, on_text: TextListener
+    transport: ModelTransport, request: ModelRequest, on_text: TextListener
 ) -> ModelReply:
     """Retry a transient failure, unless the user has already seen text of the reply."""
+    stream_reply = _STREAM_FUNCTIONS[transport.config.provider]
     has_streamed_text = False
 
     def forward_text(text: str) -> None:
@@ -79,46 +78,36 @@ async def _stream_with_retries(
 
     for backoff_seconds in RETRY_DELAYS_SECONDS:
         try:
-            return await client.stream_reply(config, request, forward_text)
+            return await stream_reply(transport, request, forward_text)
         except TransientModelError as error:
             delay_seconds = error.retry_after_seconds or backoff_seconds * random.uniform(0.75, 1.25)
             if has_streamed_text or delay_seconds > MAX_RETRY_DELAY_SECONDS:
                 raise
         await asyncio.sleep(delay_seconds)
-    return await client.stream_reply(config, request, forward_text)
+    return await stream_reply(transport, request, forward_text)
 
 
 class MultiProviderClient:
-    """A `ModelClient` that delegates to the client of `config.provider`."""
+    """A `ModelClient` that speaks the protocol of `config.provider`."""
 
-    def __init__(self) -> None:
-        self._clients: dict[ModelProvider, ModelClient] = {}
-        self._creation_lock = asyncio.Lock()
+    def __init__(self, get_http_session: Callable[[], aiohttp.ClientSession]) -> None:
+        self._get_http_session = get_http_session
 
     async def stream_reply(
         self, config: ModelConfig, request: ModelRequest, on_text: TextListener
     ) -> ModelReply:
-        client = await self._load_client(config.provider)
+        transport = ModelTransport(self._get_http_session(), config)
         fingerprint = config.compute_fingerprint()
         async with _convert_personal_key_errors(config), enforce_timeout(REQUEST_TIMEOUT_SECONDS):
-            reply = await _stream_with_retries(client, config, adapt_request(request, fingerprint), on_text)
+            reply = await _stream_with_retries(transport, adapt_request(request, fingerprint), on_text)
         usage = reply.usage if reply.usage.total_tokens else estimate_usage(request, reply)
         return tag_provider_data(
             replace(reply, text=_remove_nul_characters(reply.text), usage=usage), fingerprint
         )
 
     async def list_models(self, config: ModelConfig) -> list[ModelDescription]:
-        client = await self._load_client(config.provider)
+        transport = ModelTransport(self._get_http_session(), config)
         async with _convert_personal_key_errors(config):
-            return await client.list_models(config)
-
-    async def close(self) -> None:
-        for client in self._clients.values():
-            await client.close()
-
-    async def _load_client(self, provider: ModelProvider) -> ModelClient:
-        if provider not in self._clients:
-            async with self._creation_lock:
-                if provider not in self._clients:
-                    self._clients[provider] = await asyncio.to_thread(_create_client, provider)
-        return self._clients[provider]
+            if config.provider == "anthropic":
+                return await list_anthropic_models(transport)
+            return await list_openai_models(transport)

@@ -148,5 +148,3 @@ class ModelClient(Protocol):
 
     async def list_models(self, config: ModelConfig) -> list[ModelDescription]:
         """List the text models that the key may use, newest first."""
-
-    async def close(self) -> None: ...

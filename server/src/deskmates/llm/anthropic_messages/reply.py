@@ -21,6 +21,10 @@ class MessageAssembler:
         self._usage: dict[str, Any] = {}
         self._stop_reason: str | None = None
 
+    @property
+    def has_text(self) -> bool:
+        return any(block.get("text") for block in self._blocks_by_index.values())
+
     def add_event(self, event: dict[str, Any]) -> None:
         match event.get("type"):
             case "message_start":

@@ -32,6 +32,10 @@ class ChatCompletionAssembler:
         self._usage = TokenUsage()
         self._provider_data: dict[str, Any] = {}
 
+    @property
+    def has_text(self) -> bool:
+        return bool(self._text_fragments)
+
     def add_event(self, event: dict[str, Any]) -> None:
         if event is DONE_EVENT:
             self._is_complete = True

@@ -14,6 +14,10 @@ class ResponseAssembler:
         self._items: list[dict[str, Any]] = []
         self._final_event: dict[str, Any] | None = None
 
+    @property
+    def has_text(self) -> bool:
+        return bool(self._text_fragments)
+
     def add_event(self, event: dict[str, Any]) -> None:
         match event.get("type"):
             case "response.output_text.delta" | "response.refusal.delta":
