@@ -7,6 +7,7 @@ export const COLLECTION_NAMES = [
   'approvals',
   'attachments',
   'jobs',
+  'memories',
   'notes',
   'reminders',
   'routines',

@@ -1,24 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
-import { io } from 'socket.io-client';
-
 import { getButton, getVisibleText, sendMessage } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { fillThread } from './support/threads';
 
 const TURN_COUNT = 30;
 
 test.beforeEach(async ({ page, server, user }) => {
   const agent = await user.createAgent();
-  const socket = io(server.url, { auth: { token: user.token }, transports: ['websocket'] });
-  for (let index = 1; index <= TURN_COUNT; index += 1) {
-    const turnEnd = new Promise((resolve) => socket.once('message:done', resolve));
-    const request = { agentId: agent.id, clientMessageId: randomUUID(), text: `Question ${index}` };
-    const { turnId } = await socket.emitWithAck('message:send', request);
-    // Stopping each reply fills the thread sooner than waiting for it to stream.
-    await socket.emitWithAck('message:cancel', { turnId });
-    await turnEnd;
-  }
-  socket.close();
+  const texts = Array.from({ length: TURN_COUNT }, (_, index) => `Question ${index + 1}`);
+  await fillThread(server.url, user.token, agent.id, texts);
   await page.goto(`/agents/${agent.id}`);
   await expect(getVisibleText(page, `Question ${TURN_COUNT}`)).toBeInViewport();
 

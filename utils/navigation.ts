@@ -5,3 +5,7 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+export function navigateToMessage(agentId: string, sequence: number): void {
+  router.push(`/agents/${agentId}?message=${sequence}`);
+}

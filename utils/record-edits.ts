@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { RecordOf } from '@/constants/collections';
 import type {
+  MemoryCreate,
+  MemoryUpdate,
   NoteCreate,
   NoteUpdate,
   ReminderCreate,
@@ -13,7 +15,7 @@ import type {
 } from '@/types/api.generated';
 
 export const recordEditSchema = z.object({
-  collection: z.enum(['notes', 'reminders', 'routines', 'tasks']),
+  collection: z.enum(['memories', 'notes', 'reminders', 'routines', 'tasks']),
   recordId: z.string(),
   operation: z.enum(['create', 'update', 'delete']),
   fields: z.record(z.string(), z.unknown()),
@@ -25,6 +27,7 @@ export type RecordEdit = z.infer<typeof recordEditSchema>;
 export type EditableCollection = RecordEdit['collection'];
 
 interface RequestBodies {
+  memories: { create: MemoryCreate; update: MemoryUpdate };
   notes: { create: NoteCreate; update: NoteUpdate };
   reminders: { create: ReminderCreate; update: ReminderUpdate };
   routines: { create: RoutineCreate; update: RoutineUpdate };
@@ -36,6 +39,7 @@ export type UpdateFields<Name extends EditableCollection> = RequestBodies[Name][
 
 /** What the server fills in for a new record. */
 const DEFAULT_FIELDS: { [Name in EditableCollection]: Partial<RecordOf<Name>> } = {
+  memories: { source: 'user', agentId: null, messageSequence: null },
   notes: { agentId: null, body: '', photoIds: [] },
   reminders: { agentId: null, rrule: null, state: 'scheduled', lastFiredAt: null },
   routines: {

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/LoadingState';
+import { SuggestedRequests } from '@/components/templates/SuggestedRequests';
 import type { ThreadPages } from '@/hooks/chat/use-thread-pages';
 import type { AgentPublic } from '@/types/api.generated';
 
@@ -21,7 +22,14 @@ export function EmptyThread({ agent, pages }: EmptyThreadProps): ReactElement {
     if (pages.isCurrent || agent.lastSequence <= agent.clearedThroughSequence) {
       const hint = t(agent.kind === 'guide' ? 'empty.guideHint' : 'empty.hint');
       return (
-        <EmptyState emoji={agent.icon} title={t('empty.title', { name: agent.name })} hint={hint} />
+        <>
+          <EmptyState
+            emoji={agent.icon}
+            title={t('empty.title', { name: agent.name })}
+            hint={hint}
+          />
+          <SuggestedRequests agent={agent} />
+        </>
       );
     }
     if (pages.errorCode)

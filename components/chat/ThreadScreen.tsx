@@ -11,7 +11,7 @@ import type { AgentPublic } from '@/types/api.generated';
 import { Composer } from './composer/Composer';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { THREAD_HEADER_ACTIONS } from './thread-header-actions';
-import { ThreadList } from './ThreadList';
+import { ThreadMessages } from './ThreadMessages';
 
 export function ThreadScreen({ agent }: { agent: AgentPublic }): ReactElement {
   const { t } = useTranslation('chat');
@@ -27,7 +27,7 @@ export function ThreadScreen({ agent }: { agent: AgentPublic }): ReactElement {
       ))}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <ThreadList agent={agent} />
+        <ThreadMessages agent={agent} />
         <ConnectionBanner hint={t('composer.offlineHint')} />
         {agent.archived || agent.overLimit ? (
           <ReadOnlyNotice agent={agent} />

@@ -15,6 +15,8 @@ export const DRAWER_ITEMS: DrawerItem[] = [
   { labelKey: 'activity:title', icon: 'bell-outline', tint: tints.violet, href: '/activity' },
   { labelKey: 'notes:title', icon: 'note-text-outline', tint: tints.blue, href: '/notes' },
   { labelKey: 'files:title', icon: 'folder-outline', tint: tints.sky, href: '/files' },
+  { labelKey: 'memory:title', icon: 'brain', tint: tints.pink, href: '/memory' },
+  { labelKey: 'history:title', icon: 'history', tint: tints.indigo, href: '/history' },
   {
     labelKey: 'integrations:title',
     icon: 'power-plug-outline',

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 
 import { ActivityButton } from '@/components/activity/ActivityButton';
+import { SearchButton } from '@/components/search/SearchButton';
 
 export const HOME_HEADER_ACTIONS: ComponentType[] = [
   // From left to right.
+  SearchButton,
   ActivityButton,
 ];

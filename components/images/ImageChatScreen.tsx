@@ -5,10 +5,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ReadOnlyNotice } from '@/components/chat/ReadOnlyNotice';
 import { THREAD_HEADER_ACTIONS } from '@/components/chat/thread-header-actions';
-import { ThreadList } from '@/components/chat/ThreadList';
+import { ThreadMessages } from '@/components/chat/ThreadMessages';
 import { ConnectionBanner } from '@/components/common/ConnectionBanner';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
+import { SuggestedRequests } from '@/components/templates/SuggestedRequests';
 import { useMarkRead } from '@/hooks/chat/use-mark-read';
 import type { AgentPublic } from '@/types/api.generated';
 
@@ -27,10 +28,11 @@ export function ImageChatScreen({ agent }: { agent: AgentPublic }): ReactElement
     <Screen title={agent.name} emoji={agent.icon} actions={actions} showsConnectionBanner={false}>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {agent.lastSequence > agent.clearedThroughSequence ? (
-          <ThreadList agent={agent} />
+          <ThreadMessages agent={agent} />
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
             <EmptyState emoji={agent.icon} title={t('empty.title')} hint={t('empty.hint')} />
+            <SuggestedRequests agent={agent} />
           </ScrollView>
         )}
         <ImageProgressList agentId={agent.id} />

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { ExportRow } from '@/components/export/ExportRow';
 import { ModelKeyRow } from '@/components/model-key/ModelKeyRow';
 import { NotificationsRow } from '@/components/notifications/NotificationsRow';
 import { UsageRow } from '@/components/usage/UsageRow';
@@ -25,9 +26,10 @@ export const SETTINGS_GROUPS: SettingsGroup[] = [
   {
     titleKey: 'settings:groups.account',
     rows: [
-      // Identity and credentials.
+      // Identity, credentials and data.
       AccountRow,
       PasswordRow,
+      ExportRow,
     ],
   },
   {

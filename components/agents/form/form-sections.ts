@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { ConfirmationSection } from '@/components/approvals/ConfirmationSection';
 import { AllowedIntegrationsSection } from '@/components/integrations/AllowedIntegrationsSection';
+import { TemplateSection } from '@/components/templates/TemplateSection';
 import { TokenLimitSection } from '@/components/usage/TokenLimitSection';
 import { AgentVoiceSection } from '@/components/voice/AgentVoiceSection';
 import type { AgentPublic } from '@/types/api.generated';
@@ -18,6 +19,7 @@ export interface AgentFormSectionProps {
 /** A section reads and writes `AgentFormValues` through Formik's `useField`. */
 export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
   // From top to bottom.
+  TemplateSection,
   IdentitySection,
   KindSection,
   InstructionsSection,

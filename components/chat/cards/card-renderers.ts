@@ -7,6 +7,7 @@ import { WebPageCardView } from '@/components/browsing/WebPageCardView';
 import { ImageCardView } from '@/components/images/ImageCardView';
 import { WebhookEventCardView } from '@/components/integrations/WebhookEventCardView';
 import { MapCardView } from '@/components/maps/MapCardView';
+import { MemoryCardView } from '@/components/memory/MemoryCardView';
 import type { MessagePublic } from '@/types/api.generated';
 
 import { ApprovalCardView } from './ApprovalCardView';
@@ -33,6 +34,7 @@ export const CARD_RENDERERS: { [Kind in CardKind]?: ComponentType<CardProps<Kind
   handoff: HandoffCardView,
   image: ImageCardView,
   map: MapCardView,
+  memory: MemoryCardView,
   monitor: MonitorCardView,
   note: NoteCardView,
   reminder: ReminderCardView,

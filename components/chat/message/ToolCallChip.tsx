@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper';
 import { MessageCards } from '@/components/chat/cards/MessageCards';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { UndoControl } from '@/components/history/UndoControl';
 import { MONOSPACE_FONT, radius, spacing } from '@/constants/theme';
 import { useToolTitle, type ToolCall, type ToolStatus } from '@/hooks/chat/use-tool-title';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -70,18 +71,21 @@ export function ToolCallChip({ message, toolCall }: ToolCallChipProps): ReactEle
         },
       ]}
     >
-      <Touchable
-        label={title}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.header}
-      >
-        <StatusIcon status={status} />
-        <Text variant="labelLarge" style={styles.title}>
-          {title}
-        </Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
-      </Touchable>
+      <View style={styles.headerRow}>
+        <Touchable
+          label={title}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.header}
+        >
+          <StatusIcon status={status} />
+          <Text variant="labelLarge" style={styles.title}>
+            {title}
+          </Text>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
+        </Touchable>
+        {message.undoState && <UndoControl target={message} />}
+      </View>
       {(message.error || message.cards.length > 0 || isExpanded) && (
         <View style={styles.body}>
           {message.error && (
@@ -102,7 +106,9 @@ export function ToolCallChip({ message, toolCall }: ToolCallChipProps): ReactEle
 
 const styles = StyleSheet.create({
   chip: { borderWidth: 1, borderRadius: radius.tile },
+  headerRow: { flexDirection: 'row', alignItems: 'center' },
   header: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

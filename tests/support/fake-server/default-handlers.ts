@@ -39,7 +39,7 @@ export function addDefaultHandlers(server: FakeServer): void {
     server.getSyncPage(query.cursor === undefined ? undefined : Number(query.cursor)),
   );
 
-  for (const name of ['agents', 'tasks', 'reminders', 'routines', 'notes'] as const) {
+  for (const name of ['agents', 'tasks', 'reminders', 'routines', 'notes', 'memories'] as const) {
     server.onRequest(`GET /${name}`, () => ({ items: server.list(name), nextCursor: null }));
     server.onRequest<object>(`PATCH /${name}/:id`, ({ params, body }) =>
       server.update(name, params.id, body),

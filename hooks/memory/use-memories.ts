@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { useRecordForm, type RecordForm } from '@/hooks/activity/use-record-form';
+import { useLocalRecords } from '@/hooks/use-local-records';
+import type { MemoryPublic } from '@/types/api.generated';
+
+const schema = z.object({
+  text: z.string().trim().min(1, 'memory_text_required').max(500, 'text_too_long'),
+});
+
+/** Returns the memories, most recently changed first. */
+export function useMemories(): MemoryPublic[] {
+  const memories = useLocalRecords('memories');
+  return useMemo(
+    () => [...memories].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
+    [memories],
+  );
+}
+
+export function useMemoryForm(memory: MemoryPublic | undefined): RecordForm<{ text: string }> {
+  return useRecordForm({
+    collection: 'memories',
+    recordId: memory?.id,
+    schema,
+    getInitialValues: () => ({ text: memory?.text ?? '' }),
+    convertToFields: (values) => values,
+  });
+}
