@@ -12,6 +12,7 @@ from deskmates.core.resources import DatabaseDependency, ResourcesDependency
 from deskmates.core.schemas import ApiModel
 from deskmates.exports.archive import stream_archive
 from deskmates.messages.models import Message
+from deskmates.users.rates import limit_user_rate
 from deskmates.users.sessions import CurrentUserId
 
 EXPORT_LIMIT = RateLimitItemPerHour(10, namespace="exports")
@@ -43,10 +44,9 @@ async def get_export_summary(database: DatabaseDependency, user_id: CurrentUserI
     return await database.run_query(_summarize_export, user_id)
 
 
-@router.get("", response_class=StreamingResponse)
+@router.get("", response_class=StreamingResponse, dependencies=[limit_user_rate(EXPORT_LIMIT)])
 async def download_export(resources: ResourcesDependency, user_id: CurrentUserId) -> StreamingResponse:
     """Stream a ZIP of the user's records as JSON, and their files."""
-    await resources.rate_limiter.enforce_limit(EXPORT_LIMIT, str(user_id))
     file_name = f"deskmates-{resources.clock.get_current_time():%Y-%m-%d}.zip"
     headers = {"Content-Disposition": f'attachment; filename="{file_name}"', "Cache-Control": "no-store"}
     return StreamingResponse(

@@ -15,6 +15,7 @@ from deskmates.history.record_types import UNDOABLE_TYPES, UndoableType
 from deskmates.history.snapshots import take_snapshot
 from deskmates.messages.models import Message
 from deskmates.users.edits import merge_changes
+from deskmates.users.limits import check_record_limit
 from deskmates.users.records import delete_record, find_record, get_record, save_record
 
 
@@ -78,6 +79,7 @@ def _revert_change(session: DatabaseSession, undoable: UndoableType, action: Act
     if before is None:
         delete_record(session, _get_unchanged_record(session, undoable, action))
     elif after is None:
+        check_record_limit(session, undoable.model, action.user_id)
         # A tombstone wins over every later write to its id, so the record returns under a new one.
         record = undoable.model(user_id=action.user_id, created_at=session.current_time)
         _restore_values(session, undoable, record, before)

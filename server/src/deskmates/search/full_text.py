@@ -55,16 +55,19 @@ def find_documents(
     tokens = [(_encode_term(partition.id, term.text), term.is_prefix) for term in terms]
     if kind:
         tokens.append((_encode_kind(partition.id, kind), False))
+    document_id, is_own = col(SearchDocument.id), col(SearchDocument.user_id) == partition.user_id
+    record_id = func.coalesce(*(source.reference_column for source in SOURCES.values()))
+    statement = select(document_id, col(SearchDocument.kind), record_id)
     if session.get_bind().dialect.name == "sqlite":
         expression = " AND ".join(f'"{token}"' + "*" * is_prefix for token, is_prefix in tokens)
-        condition = _SQLITE_CONDITION.bindparams(
+        is_match = _SQLITE_CONDITION.bindparams(
             expression=expression, before_id=before_id, row_limit=row_limit
         )
+        # Without `likely`, the planner reads all of the user's documents and tests each one.
+        statement = statement.where(is_match, func.likely(is_own))
     else:
         expression = " & ".join(f"'{token}'" + ":*" * is_prefix for token, is_prefix in tokens)
-        condition = _POSTGRESQL_CONDITION.bindparams(expression=expression)
-    record_id = func.coalesce(*(source.reference_column for source in SOURCES.values()))
-    statement = select(col(SearchDocument.id), col(SearchDocument.kind), record_id).where(
-        condition, SearchDocument.user_id == partition.user_id, SearchDocument.id < before_id
-    )
-    return session.exec(statement.order_by(col(SearchDocument.id).desc()).limit(row_limit)).all()
+        is_match = _POSTGRESQL_CONDITION.bindparams(expression=expression)
+        statement = statement.where(is_match, is_own, document_id < before_id)
+    # No index holds `id + 0`, so the planner cannot prefer an ordered scan to the full-text index.
+    return session.exec(statement.order_by((document_id + 0).desc()).limit(row_limit)).all()

@@ -36,7 +36,7 @@ class SearchDocument(SQLModel, table=True):
 
     __tablename__ = "search_documents"
     __table_args__ = (
-        Index(None, "user_id", "id"),
+        Index(None, "user_id"),
         *(_create_sparse_index(f"{kind}_id") for kind in get_args(SearchKind)),
     )
 

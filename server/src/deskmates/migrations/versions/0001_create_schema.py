@@ -947,9 +947,7 @@ def upgrade() -> None:
         sqlite_where=sa.text("task_id IS NOT NULL"),
         postgresql_where=sa.text("task_id IS NOT NULL"),
     )
-    op.create_index(
-        op.f("ix_search_documents_user_id_id"), "search_documents", ["user_id", "id"], unique=False
-    )
+    op.create_index(op.f("ix_search_documents_user_id"), "search_documents", ["user_id"], unique=False)
     op.create_table(
         "webhook_events",
         sa.Column("id", sa.Uuid(), nullable=False),
