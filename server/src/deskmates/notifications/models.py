@@ -25,6 +25,8 @@ class Notification(OwnedRecord, table=True):
     occurrence_id: str | None = None
     # When delivery is next attempted; null once it has ended.
     due_at: datetime | None = Field(default=None, index=True)
+    # Set on a reminder until its text has been posted to the thread.
+    notice_due_at: datetime | None = Field(default=None, index=True)
     attempt_count: int = 0
     # The devices that a further attempt leaves out.
     completed_device_ids: list[str] = Field(default=[], sa_type=JSON)

@@ -219,6 +219,7 @@ def upgrade() -> None:
         sa.Column("agent_id", sa.Uuid(), nullable=True),
         sa.Column("occurrence_id", sa.String(), nullable=True),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notice_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("completed_device_ids", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -228,6 +229,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
     op.create_index(op.f("ix_notifications_due_at"), "notifications", ["due_at"], unique=False)
+    op.create_index(op.f("ix_notifications_notice_due_at"), "notifications", ["notice_due_at"], unique=False)
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
