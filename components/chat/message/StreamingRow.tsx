@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useStreamedText } from '@/hooks/chat/use-thread-items';
 
 import { Bubble } from './Bubble';
-import { MarkdownText } from './MarkdownText';
 import { ProgressDots } from './ProgressDots';
+import { StreamingMarkdown } from './StreamingMarkdown';
 
 interface StreamingRowProps {
   agentId: string;
@@ -15,6 +15,8 @@ interface StreamingRowProps {
 export function StreamingRow({ agentId, messageId }: StreamingRowProps): ReactElement {
   const text = useStreamedText(agentId, messageId);
   return (
-    <Bubble author="agent">{text === '' ? <ProgressDots /> : <MarkdownText text={text} />}</Bubble>
+    <Bubble author="agent">
+      {text === '' ? <ProgressDots /> : <StreamingMarkdown key={messageId} text={text} />}
+    </Bubble>
   );
 }
