@@ -16,8 +16,8 @@ export function useUser(): UserPublic {
 
 /** Returns a synced collection in no particular order. */
 export function useRecords<Name extends CollectionName>(name: Name): readonly RecordOf<Name>[] {
-  const collection = useStore(useAccount().records, (state) => state.collections[name]);
-  return useMemo(() => Object.values<RecordOf<Name>>(collection), [collection]);
+  const update = useStore(useAccount().records, (state) => state.updates[name]);
+  return useMemo(() => Object.values<RecordOf<Name>>(update.recordsById), [update]);
 }
 
 export function useRecord<Name extends CollectionName>(

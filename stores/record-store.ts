@@ -7,6 +7,7 @@ import {
   type RecordOf,
 } from '@/constants/collections';
 import type { UserPublic } from '@/types/api.generated';
+import { countOpenTasks } from '@/utils/task-count';
 
 export type Collections = { [Name in CollectionName]: Record<string, RecordOf<Name>> };
 
@@ -24,9 +25,21 @@ export interface RecordChanges extends RecordLists {
   deletions?: RecordDeletion[];
 }
 
+type CollectionUpdates = {
+  [Name in CollectionName]: { recordsById: Record<string, RecordOf<Name>>; changedIds: string[] };
+};
+
 export interface RecordState {
   user: UserPublic;
+  /**
+   * Mutated in place, so that a change costs the same in a collection of any size. Records are
+   * immutable and can be selected. To subscribe to a whole collection, select from `updates`.
+   */
   collections: Collections;
+  /** The latest change of each collection. Every change replaces that collection's entry. */
+  updates: CollectionUpdates;
+  /** The number of tasks in `collections` that are not done. */
+  openTaskCount: number;
   /** Where the next sync continues; null until a full snapshot has been read. */
   cursor: string | null;
   /** Merges server records from any source in any order: the higher revision wins. */
@@ -34,47 +47,58 @@ export interface RecordState {
 }
 
 export function createRecordStore(user: UserPublic): StoreApi<RecordState> {
+  const collections = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, {}])) as Collections;
   // Keeps a late response from restoring a record that has been deleted since.
   const deletionRevisions = new Map<string, number>();
   const isDeleted = (name: string, record: RecordVersion): boolean =>
     record.revision <= (deletionRevisions.get(`${name}/${record.id}`) ?? -1);
 
-  function mergeCollection(
-    name: CollectionName,
-    current: Record<string, RecordVersion>,
-    changes: RecordChanges,
-  ): Record<string, RecordVersion> {
-    const records = changes[name] ?? [];
-    const deletions = changes.deletions?.filter(({ recordType }) => recordType === name) ?? [];
-    if (records.length === 0 && deletions.length === 0) return current;
-
-    const merged = { ...current };
-    const isLatest = ({ id, revision }: RecordVersion): boolean =>
-      revision >= (merged[id]?.revision ?? -1);
-    for (const deletion of deletions) {
-      if (isDeleted(name, deletion) || !isLatest(deletion)) continue;
+  /** Returns the ids that it stored or deleted. */
+  function mergeCollection(name: CollectionName, changes: RecordChanges): string[] {
+    const recordsById: Record<string, RecordVersion> = collections[name];
+    const isLatest = (record: RecordVersion): boolean =>
+      record.revision >= (recordsById[record.id]?.revision ?? -1) && !isDeleted(name, record);
+    const changedIds: string[] = [];
+    for (const deletion of changes.deletions ?? []) {
+      if (deletion.recordType !== name || !isLatest(deletion)) continue;
       deletionRevisions.set(`${name}/${deletion.id}`, deletion.revision);
-      delete merged[deletion.id];
+      delete recordsById[deletion.id];
+      changedIds.push(deletion.id);
     }
-    for (const record of records) {
-      if (isLatest(record) && !isDeleted(name, record)) merged[record.id] = record;
+    for (const record of changes[name] ?? []) {
+      if (!isLatest(record)) continue;
+      recordsById[record.id] = record;
+      changedIds.push(record.id);
     }
-    return merged;
+    return changedIds;
   }
 
+  function mergeChanges(state: RecordState, changes: RecordChanges): Partial<RecordState> {
+    const taskIds = [...(changes.tasks ?? []), ...(changes.deletions ?? [])].map(({ id }) => id);
+    const otherOpenTaskCount = state.openTaskCount - countOpenTasks(collections.tasks, taskIds);
+    let { updates } = state;
+    for (const name of COLLECTION_NAMES) {
+      const changedIds = mergeCollection(name, changes);
+      if (changedIds.length > 0)
+        updates = { ...updates, [name]: { recordsById: collections[name], changedIds } };
+    }
+    return {
+      user: changes.user ?? state.user,
+      updates,
+      openTaskCount: otherOpenTaskCount + countOpenTasks(collections.tasks, taskIds),
+    };
+  }
+
+  const initialUpdates = COLLECTION_NAMES.map((name) => [
+    name,
+    { recordsById: collections[name], changedIds: [] },
+  ]);
   return createStore<RecordState>((set) => ({
     user,
-    collections: Object.fromEntries(COLLECTION_NAMES.map((name) => [name, {}])) as Collections,
+    collections,
+    updates: Object.fromEntries(initialUpdates) as CollectionUpdates,
+    openTaskCount: 0,
     cursor: null,
-    applyChanges: (changes) =>
-      set((state) => ({
-        user: changes.user ?? state.user,
-        collections: Object.fromEntries(
-          COLLECTION_NAMES.map((name) => [
-            name,
-            mergeCollection(name, state.collections[name], changes),
-          ]),
-        ) as Collections,
-      })),
+    applyChanges: (changes) => set((state) => mergeChanges(state, changes)),
   }));
 }

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { MessageDeltaEvent, MessagePublic, MessageSnapshotEvent } from '@/types/api.generated';
 
@@ -52,7 +53,9 @@ function mergeMessages(thread: Thread, incoming: MessagePublic[]): Thread {
   const messages = [...messagesById.values()]
     .filter(({ sequence }) => sequence >= Number(thread.olderCursor ?? 0))
     .sort((first, second) => first.sequence - second.sequence);
-  return { ...thread, messages, streams };
+  // Sync repeats what the socket delivered. The same array saves a render and a cache write.
+  const isUnchanged = shallow(messages, thread.messages);
+  return { ...thread, messages: isUnchanged ? thread.messages : messages, streams };
 }
 
 export function createThreadStore(): StoreApi<ThreadState> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { RecordOf } from '@/constants/collections';
-import { useLocalCollection } from '@/hooks/use-local-records';
+import { useLocalRecord } from '@/hooks/use-local-records';
 import type { EditableCollection } from '@/utils/record-edits';
 
 import { MissingRecordScreen } from './MissingRecordScreen';
@@ -18,6 +18,6 @@ export function RecordLoader<Name extends EditableCollection>({
   recordId,
   children,
 }: RecordLoaderProps<Name>): ReactElement {
-  const record = useLocalCollection(collection)[recordId];
+  const record = useLocalRecord(collection, recordId);
   return record || recordId === 'new' ? children(record) : <MissingRecordScreen />;
 }

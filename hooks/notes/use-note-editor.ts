@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/use-account';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useLocalCollection } from '@/hooks/use-local-records';
+import { useLocalRecord } from '@/hooks/use-local-records';
 import { NoteDraft } from '@/services/notes/note-draft';
 import type { NotePublic, NoteUpdate } from '@/types/api.generated';
 import { navigateBack } from '@/utils/navigation';
@@ -31,7 +31,7 @@ export function useNoteEditor(existingNoteId: string | undefined): NoteEditor {
   const account = useAccount();
   const [draft] = useState(() => new NoteDraft(account, existingNoteId));
   const { unsavedTexts, isCreated, hasSaveFailed } = useStore(draft.store);
-  const note = useLocalCollection('notes')[draft.noteId];
+  const note = useLocalRecord('notes', draft.noteId);
   const releaseGuard = useDiscardGuard(hasSaveFailed);
 
   // The server trims the title, which must not remove a space that was just typed.

@@ -41,9 +41,10 @@ function createDrafts({ services, userId, records }: Account): Drafts {
       .filter((agentId) => drafts[agentId] !== previous.drafts[agentId])
       .forEach(scheduleWrite),
   );
-  records.subscribe(({ collections: { agents } }, previous) => {
-    for (const agentId of Object.keys(previous.collections.agents)) {
-      if (!agents[agentId]) store.getState().updateDraft(agentId, () => EMPTY_DRAFT);
+  records.subscribe(({ updates: { agents } }, previous) => {
+    if (agents === previous.updates.agents) return;
+    for (const agentId of agents.changedIds) {
+      if (!agents.recordsById[agentId]) store.getState().updateDraft(agentId, () => EMPTY_DRAFT);
     }
   });
 

@@ -22,11 +22,13 @@ export async function deleteAgent(account: Account, { id, revision }: AgentPubli
   applyServerChanges(account, { deletions: [{ recordType: 'agents', id, revision }] });
 }
 
-/** The new unread count arrives through sync. */
 export async function markThreadRead(
   account: Account,
   agentId: string,
   sequence: number,
 ): Promise<void> {
-  await account.api.post(`/agents/${agentId}/read`, { sequence });
+  await account.sync.runAgentUpdate(async () => {
+    const { data } = await account.api.post<AgentPublic>(`/agents/${agentId}/read`, { sequence });
+    return data;
+  });
 }

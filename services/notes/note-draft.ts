@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import type { Account } from '@/services/account/account';
 import {
   createRecord,
-  getLocalRecords,
+  getLocalRecord,
   selectQueuedEdits,
   updateRecord,
 } from '@/services/sync/record-edits';
@@ -97,7 +97,7 @@ export class NoteDraft {
       this.account.outbox.entries,
       'notes',
     ).find(({ recordId, fields }) => recordId === this.noteId && 'baseRevision' in fields)?.fields;
-    const note = getLocalRecords(this.account, 'notes')[this.noteId];
+    const note = getLocalRecord(this.account, 'notes', this.noteId);
     return {
       baseRevision: queuedFields?.baseRevision ?? note?.revision ?? 0,
       editorId: queuedFields?.editorId ?? randomUUID(),

@@ -31,7 +31,8 @@ export class LocalReminders {
   updateCopies(): Promise<string[]> {
     return this.runSerially(async () => {
       if (this.isCleared) return [];
-      const reminders = getLocalRecords(this.account, 'reminders');
+      // Copied, because sync can mutate the collection during the awaits below.
+      const reminders = { ...getLocalRecords(this.account, 'reminders') };
       const expectedCopies = this.buildCopies(Object.values(reminders));
       const expectedIds = expectedCopies.map(({ id }) => id);
       const pendingCopies = await this.notifications.listScheduled();

@@ -134,9 +134,10 @@ class NotificationManager {
   }
 }
 
-function selectDependencies({ collections, cursor, user }: RecordState): unknown[] {
-  const jobCount = Object.keys(collections.jobs).length;
-  return [collections.reminders, collections.routines, jobCount, cursor === null, user.language];
+function selectDependencies({ updates, cursor, user }: RecordState): unknown[] {
+  // Progress reports of one job repeat its id, so they do not count as changes.
+  const jobIds = updates.jobs.changedIds.join();
+  return [updates.reminders, updates.routines, jobIds, cursor === null, user.language];
 }
 
 export const getNotificationManager = defineAccountScoped(

@@ -1,8 +1,8 @@
 import type { Account } from '@/services/account/account';
-import type { JobUpdateEvent } from '@/types/api.generated';
+import type { JobUpdateEvent, SyncChangedEvent } from '@/types/api.generated';
 
-export function handleSyncChanged(account: Account): void {
-  void account.sync.pull();
+export function handleSyncChanged(account: Account, { revision }: SyncChangedEvent): void {
+  void account.sync.pullRevision(revision);
 }
 
 export function handleJobUpdate(account: Account, { job }: JobUpdateEvent): void {

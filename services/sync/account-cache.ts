@@ -1,9 +1,12 @@
-import { COLLECTION_NAMES } from '@/constants/collections';
+import { COLLECTION_NAMES, type CollectionName } from '@/constants/collections';
 import type { Account } from '@/services/account/account';
 import { removeCache, removeObsoleteCaches } from '@/storage/repositories/cache-keys';
-import { createRecordCache, type RecordCache } from '@/storage/repositories/record-cache';
+import {
+  createRecordCache,
+  type ChangedIds,
+  type RecordCache,
+} from '@/storage/repositories/record-cache';
 import { createThreadCache, type ThreadCache } from '@/storage/repositories/thread-cache';
-import type { Collections } from '@/stores/record-store';
 import type { MessagePublic } from '@/types/api.generated';
 import { logUnexpectedError } from '@/utils/app-error';
 import { createSerialQueue } from '@/utils/serial-queue';
@@ -19,7 +22,7 @@ export class AccountCache {
   private readonly runSerially = createSerialQueue();
   private readonly threadRestorations = new Map<string, Promise<void>>();
   private readonly writtenMessages = new Map<string, MessagePublic[]>();
-  private writtenCollections: Partial<Collections> = {};
+  private unwrittenIds: ChangedIds = new Map();
   private subscriptions: (() => void)[] = [];
   private isStopped = false;
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -33,7 +36,13 @@ export class AccountCache {
   async start(): Promise<void> {
     await this.restoreRecords().catch(logUnexpectedError);
     this.subscriptions = [
-      this.account.records.subscribe(() => this.scheduleWrite()),
+      this.account.records.subscribe(({ updates }, previous) => {
+        for (const name of COLLECTION_NAMES) {
+          if (updates[name] !== previous.updates[name])
+            this.addUnwrittenIds(name, updates[name].changedIds);
+        }
+        this.scheduleWrite();
+      }),
       this.account.threads.subscribe(({ threads }, previous) => {
         const hasNewMessages = Object.entries(threads).some(
           ([agentId, { messages }]) => messages !== previous.threads[agentId]?.messages,
@@ -75,6 +84,12 @@ export class AccountCache {
     );
   }
 
+  private addUnwrittenIds(name: CollectionName, ids: Iterable<string>): void {
+    const unwrittenIds = this.unwrittenIds.get(name) ?? new Set();
+    for (const id of ids) unwrittenIds.add(id);
+    this.unwrittenIds.set(name, unwrittenIds);
+  }
+
   private scheduleWrite(): void {
     this.writeTimer ??= setTimeout(() => void this.flush(), WRITE_DELAY_MS);
   }
@@ -85,11 +100,7 @@ export class AccountCache {
     const snapshot = await this.recordCache.read();
     if (!snapshot) return;
     records.getState().applyChanges({ ...snapshot.records, user: snapshot.user });
-    // The cursor does not cover a collection that was added by a later release.
-    if (snapshot.cursor !== null && COLLECTION_NAMES.every((name) => name in snapshot.records)) {
-      records.setState({ cursor: snapshot.cursor });
-      this.writtenCollections = records.getState().collections;
-    }
+    records.setState({ cursor: snapshot.cursor });
   }
 
   private async readThread(agentId: string): Promise<void> {
@@ -99,18 +110,19 @@ export class AccountCache {
   }
 
   private async writeRecords(): Promise<void> {
-    const { collections, cursor, user } = this.account.records.getState();
-    for (const agentId of Object.keys(this.writtenCollections.agents ?? {})) {
-      if (!collections.agents[agentId]) await this.threadCache.remove(agentId);
+    const state = this.account.records.getState();
+    const changedIds = this.unwrittenIds;
+    this.unwrittenIds = new Map();
+    try {
+      for (const agentId of changedIds.get('agents') ?? []) {
+        if (!state.collections.agents[agentId]) await this.threadCache.remove(agentId);
+      }
+      await this.recordCache.write(state, changedIds);
+    } catch (error) {
+      // Otherwise the next write would store a cursor that is ahead of these records.
+      changedIds.forEach((ids, name) => this.addUnwrittenIds(name, ids));
+      throw error;
     }
-    const changedNames = COLLECTION_NAMES.filter(
-      (name) => collections[name] !== this.writtenCollections[name],
-    );
-    const records = Object.fromEntries(
-      changedNames.map((name) => [name, Object.values(collections[name])]),
-    );
-    await this.recordCache.write({ cursor, user, records });
-    this.writtenCollections = collections;
   }
 
   private async writeThreads(): Promise<void> {

@@ -20,10 +20,19 @@ export function applyServerChanges(account: Account, changes: ServerChanges): vo
   account.records.getState().applyChanges(changes);
   account.threads.getState().addMessages(changes.messages ?? []);
 
-  const deletedIds = new Set(changes.deletions?.map(({ id }) => id));
+  const changedAgentIds = new Set([
+    ...(changes.agents ?? []).map(({ id }) => id),
+    ...(changes.messages ?? []).map(({ agentId }) => agentId),
+  ]);
+  changedAgentIds.forEach((agentId) => dropClearedMessages(account, agentId));
+
+  const deletedIds = new Set(
+    changes.deletions
+      ?.filter(({ recordType }) => recordType === 'agents' || recordType === 'messages')
+      .map(({ id }) => id),
+  );
+  if (deletedIds.size === 0) return;
   const { threads, dropMessages } = account.threads.getState();
-  for (const agentId of Object.keys(threads)) {
-    dropClearedMessages(account, agentId);
+  for (const agentId of Object.keys(threads))
     dropMessages(agentId, ({ id }) => deletedIds.has(agentId) || deletedIds.has(id));
-  }
 }

@@ -33,9 +33,28 @@ export function getLocalRecords<Name extends EditableCollection>(
   );
 }
 
+/** Like `applyEdits`, for the record with `id`. `record` is undefined if the server has none. */
+export function applyRecordEdits<Item extends object>(
+  id: string,
+  record: Item | undefined,
+  edits: RecordEdit[],
+): Item | undefined {
+  return applyEdits(record ? { [id]: record } : {}, edits)[id];
+}
+
+/** Returns one record with this device's queued edits applied. */
+export function getLocalRecord<Name extends EditableCollection>(
+  account: Account,
+  name: Name,
+  id: string,
+): RecordOf<Name> | undefined {
+  const record: RecordOf<Name> | undefined = account.records.getState().collections[name][id];
+  return applyRecordEdits(id, record, selectQueuedEdits(account.outbox.entries, name));
+}
+
 async function queueEdit(account: Account, change: Omit<RecordEdit, 'updatedAt'>): Promise<void> {
   // The edit follows the version that the user saw, even if this device's clock is behind.
-  const record = getLocalRecords(account, change.collection)[change.recordId];
+  const record = getLocalRecord(account, change.collection, change.recordId);
   const editTime = Math.max(Date.now(), record ? Date.parse(record.updatedAt) + 1 : 0);
   const edit = { ...change, updatedAt: new Date(editTime).toISOString() };
 

@@ -2,18 +2,31 @@ import { COLLECTION_NAMES } from '@/constants/collections';
 import type { Account } from '@/services/account/account';
 import type { RecordDeletion, RecordVersion } from '@/stores/record-store';
 import type { ResponseBody } from '@/types/api';
-import type { SyncPage } from '@/types/api.generated';
+import type { AgentPublic, SyncPage } from '@/types/api.generated';
 import { getErrorCode, logUnexpectedError } from '@/utils/app-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { applyServerChanges } from './apply-changes';
 import { createBackoff } from './backoff';
 
+type AgentPage = ResponseBody<'/agents', 'get'>;
+
+// The largest `limit` that the server accepts.
+const AGENT_PAGE_SIZE = 200;
+
+function findHighestRevision(page: SyncPage): number {
+  return [...COLLECTION_NAMES, 'messages' as const, 'deletions' as const]
+    .flatMap<RecordVersion>((name) => page[name] ?? [])
+    .reduce((highest, { revision }) => Math.max(highest, revision), 0);
+}
+
 /** Pulls `GET /sync` into the account's stores. */
 export class Synchronizer {
   private readonly runSerially = createSerialQueue();
   private readonly backoff = createBackoff(() => void this.pull());
   private queuedPull: Promise<void> | null = null;
+  /** The stores hold every change up to this revision, and possibly later ones. */
+  private syncedRevision = 0;
   private isStopped = false;
 
   constructor(private readonly account: Account) {}
@@ -42,6 +55,23 @@ export class Synchronizer {
     return this.queuedPull;
   }
 
+  /** Pulls, unless the requests in progress deliver everything up to `revision`. */
+  async pullRevision(revision: number): Promise<void> {
+    const isSynced = await this.runSerially(async () => revision <= this.syncedRevision);
+    if (!isSynced) await this.pull();
+  }
+
+  /** Runs a request that changes one agent. Its response replaces the pull for that change. */
+  runAgentUpdate(sendRequest: () => Promise<AgentPublic>): Promise<void> {
+    return this.runSerially(async () => {
+      const agent = await sendRequest();
+      // After a gap in the revisions, the agent arrives with the missing changes in the next pull.
+      if (agent.revision !== this.syncedRevision + 1) return;
+      applyServerChanges(this.account, { agents: [agent] });
+      this.syncedRevision = agent.revision;
+    });
+  }
+
   stop(): void {
     this.isStopped = true;
     this.backoff.cancel();
@@ -50,6 +80,7 @@ export class Synchronizer {
   private async pullPage(cursor: string | undefined): Promise<SyncPage> {
     const { data } = await this.account.api.get<SyncPage>('/sync', { params: { cursor } });
     applyServerChanges(this.account, data);
+    this.syncedRevision = findHighestRevision(data);
     return data;
   }
 
@@ -61,8 +92,17 @@ export class Synchronizer {
     } while (page.hasMore);
   }
 
+  private async pullAgents(): Promise<void> {
+    let page: AgentPage | undefined;
+    do {
+      const params: object = { cursor: page?.nextCursor, limit: AGENT_PAGE_SIZE };
+      page = (await this.account.api.get<AgentPage>('/agents', { params })).data;
+      applyServerChanges(this.account, { agents: page.items });
+    } while (page.nextCursor);
+  }
+
   private async pullSnapshot(): Promise<void> {
-    const { api, records, threads } = this.account;
+    const { records, threads } = this.account;
 
     // A snapshot lists no deletions, so a cached record that it does not include was deleted.
     const missingRecords = new Map<string, RecordDeletion>();
@@ -75,8 +115,7 @@ export class Synchronizer {
     }
 
     // Pages come in revision order, so the home screen's agents could be on the last one.
-    const { data: agents } = await api.get<ResponseBody<'/agents', 'get'>>('/agents');
-    applyServerChanges(this.account, { agents: agents.items });
+    await this.pullAgents();
 
     let page: SyncPage | undefined;
     do {

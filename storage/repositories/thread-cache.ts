@@ -9,6 +9,8 @@ import { getCachePrefix } from './cache-keys';
 
 const MAX_THREAD_BYTES = 128_000;
 const MAX_TOTAL_BYTES = 1_000_000;
+// The index rounds sizes up to a multiple of this, so that most messages leave it unchanged.
+const INDEX_UNIT_BYTES = 8_000;
 
 // Ordered from the most recently written thread.
 const indexSchema = z.array(z.object({ agentId: z.string(), byteCount: z.number() }));
@@ -48,16 +50,17 @@ export function createThreadCache(storage: KeyValueStorage, userId: string): Thr
         chunk && chunk.byteCount <= MAX_TOTAL_BYTES ? chunk : { json: '[]', byteCount: 2 };
       const previousIndex = parseStoredValue(await storage.getItem(indexKey), indexSchema) ?? [];
 
-      const index = [{ agentId, byteCount }];
+      let totalBytes = Math.ceil(byteCount / INDEX_UNIT_BYTES) * INDEX_UNIT_BYTES;
+      const index = [{ agentId, byteCount: totalBytes }];
       const evictedKeys: string[] = [];
-      let totalBytes = byteCount;
       for (const entry of previousIndex.filter((other) => other.agentId !== agentId)) {
         totalBytes += entry.byteCount;
         if (totalBytes <= MAX_TOTAL_BYTES) index.push(entry);
         else evictedKeys.push(getThreadKey(entry.agentId));
       }
       await storage.removeItems(evictedKeys);
-      await storage.setItem(indexKey, JSON.stringify(index));
+      const indexJson = JSON.stringify(index);
+      if (indexJson !== JSON.stringify(previousIndex)) await storage.setItem(indexKey, indexJson);
       await storage.setItem(getThreadKey(agentId), json);
     },
 

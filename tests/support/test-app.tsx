@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
 import { RuntimeContext } from '@/hooks/use-runtime';
+import type { Account } from '@/services/account/account';
 import { AppRuntime } from '@/services/app-runtime';
 import { writeCredentials } from '@/storage/repositories/credentials';
 import type { UserPublic } from '@/types/api.generated';
@@ -38,12 +39,20 @@ export async function enterText(label: string, text: string): Promise<void> {
 export class TestApp {
   readonly server: FakeServer;
   readonly services: FakeServices;
+  private runtime: AppRuntime | null = null;
   private closeApp: (() => void) | null = null;
 
   constructor(user: Partial<UserPublic> = {}) {
     this.server = new FakeServer(user);
     this.services = createFakeServices(this.server);
     registerCleanup(() => this.closeApp?.());
+  }
+
+  /** The running app's signed-in account. */
+  get account(): Account {
+    const account = this.runtime?.session.store.getState().account;
+    if (!account) throw new Error('The app has no signed-in account');
+    return account;
   }
 
   /** Launches the app at `path` with a stored session. */
@@ -56,6 +65,7 @@ export class TestApp {
   async launch(path = '/'): Promise<void> {
     this.closeApp?.();
     const runtime = new AppRuntime(this.services);
+    this.runtime = runtime;
     const { unmount } = render(
       <RuntimeContext value={runtime}>
         <ExpoRoot context={routes} location={path} />

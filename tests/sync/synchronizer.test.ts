@@ -1,4 +1,5 @@
 import type { Account } from '@/services/account/account';
+import { markThreadRead } from '@/services/api/agents';
 import { loadNewestPage } from '@/services/api/threads';
 import { buildTask } from '@/tests/support/builders';
 import { FakeServer } from '@/tests/support/fake-server';
@@ -79,6 +80,19 @@ describe('sync', () => {
     expect(getThreadTexts(account, server.guide.id)).toEqual(['After']);
   });
 
+  test('pulls a change that was committed just before a read marker', async () => {
+    server.onRequest('POST /agents/:id/read', ({ params }) => {
+      server.save('tasks', buildTask({ title: 'Concurrent' }));
+      return server.update('agents', params.id, { unreadCount: 0 });
+    });
+    server.update('agents', server.guide.id, { unreadCount: 1 });
+    await account.sync.pull();
+
+    await markThreadRead(account, server.guide.id, 1);
+
+    await waitUntil(() => expect(getTaskTitles()).toEqual(['Concurrent']));
+  });
+
   test('reports a new device time zone', async () => {
     await restartApp(() => (services.locale.settings.timezone = 'Asia/Kolkata'));
 
@@ -93,6 +107,35 @@ describe('cache', () => {
     await restartApp(() => services.network.setOnline(false));
 
     expect(getTaskTitles()).toEqual(['Cached']);
+  });
+
+  test('restores an update and a deletion that followed the first write', async () => {
+    const [updatedTask, deletedTask] = [buildTask(), buildTask()];
+    await restartApp(() => [updatedTask, deletedTask].map((task) => server.save('tasks', task)));
+    // A new snapshot moves both tasks from the journal into a chunk.
+    account.records.setState({ cursor: null });
+    await account.cache.flush();
+    await restartApp(() => {
+      server.update('tasks', updatedTask.id, { title: 'Updated' });
+      server.remove('tasks', deletedTask.id);
+    });
+
+    await restartApp(() => services.network.setOnline(false));
+
+    expect(getTaskTitles()).toEqual(['Updated']);
+  });
+
+  test('writes a change again after a failed write', async () => {
+    await account.cache.flush();
+    server.save('tasks', buildTask({ title: 'Kept' }));
+    await account.sync.pull();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    await account.cache.flush();
+
+    await restartApp(() => services.network.setOnline(false));
+
+    expect(getTaskTitles()).toEqual(['Kept']);
   });
 
   test('adds synced messages to the cached page of an unopened thread', async () => {
