@@ -73,6 +73,16 @@ async def test_archived_agents_are_limited(user, agent, set_record_limit):
     assert_error(await user.post("/agents", {"name": "Bob"}), 403, "archived_agent_limit_reached")
 
 
+async def test_clearing_a_thread_lifts_the_message_limit(user, agent, socket, set_record_limit):
+    set_record_limit("messages", 2)
+    await socket.run_turn(agent)
+    assert (await socket.send_message(agent, "Hello"))["error"]["code"] == "message_limit_reached"
+
+    await user.delete(f"/agents/{agent['id']}/messages")
+
+    assert "error" not in await socket.run_turn(agent)
+
+
 async def test_file_count_is_limited(user, set_record_limit):
     set_record_limit("attachments", 1)
     _, content = await upload_image(user)

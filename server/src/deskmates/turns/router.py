@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request
+from limits import RateLimitItemPerMinute
 
 from deskmates.core.pagination import Page, PageQuery, RecordPage, list_records
 from deskmates.core.resources import DatabaseDependency
@@ -10,7 +11,10 @@ from deskmates.tools.types import Tool
 from deskmates.turns import decisions, service
 from deskmates.turns.models import Approval
 from deskmates.turns.schemas import ApprovalEdits, ApprovalPublic
+from deskmates.users.rates import limit_user_rate
 from deskmates.users.sessions import CurrentUserId
+
+RETRIES_PER_USER = RateLimitItemPerMinute(60, namespace="turn_retry_per_user")
 
 router = APIRouter(tags=["turns"])
 
@@ -20,7 +24,7 @@ async def get_tools(request: Request) -> Mapping[str, Tool]:
     return tools
 
 
-@router.post("/turns/{turn_id}/retry", status_code=204)
+@router.post("/turns/{turn_id}/retry", status_code=204, dependencies=[limit_user_rate(RETRIES_PER_USER)])
 async def retry_turn(database: DatabaseDependency, user_id: CurrentUserId, turn_id: UUID) -> None:
     await database.run_transaction(service.retry_turn, user_id, turn_id)
 

@@ -17,6 +17,7 @@ from deskmates.turns.lifecycle import TURN_CANCELLED, TURN_QUEUED, end_turn
 from deskmates.turns.models import Turn
 from deskmates.turns.schemas import MAX_MESSAGE_LENGTH, MessageSendRequest
 from deskmates.turns.transcript import append_turn_message, discard_unfinished_reply, list_turn_messages
+from deskmates.users.limits import check_record_limit
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
@@ -84,6 +85,7 @@ def send_user_message(session: DatabaseSession, user_id: UUID, request: MessageS
         return _list_uncleared_messages(session, existing_turn)[0]
     if get_active_agent(session, user_id, agent.id).kind == "image":
         raise InvalidInputError(f"agent_id={agent.id} has kind=image and takes no chat messages")
+    check_record_limit(session, Message, user_id)
 
     turn = enqueue_turn(session, agent, "user", timezone=request.timezone)
     turn.client_message_id = request.client_message_id
