@@ -1,8 +1,10 @@
 import re
 from dataclasses import dataclass
+from typing import Any, get_args
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import Select, bindparam, literal, select, union_all
+from sqlmodel import col
 
 from deskmates.agents.models import Agent
 from deskmates.attachments.models import Attachment
@@ -71,13 +73,28 @@ def _parse_cursor(cursor_text: str | None, user: User) -> SyncCursor:
     return cursor
 
 
-def _list_next_revisions(
-    session: DatabaseSession, model: SyncedModel, user_id: UUID, cursor: SyncCursor
-) -> list[int]:
-    statement = select(model.revision).where(
-        model.user_id == user_id, model.revision > cursor.get_lower_bound(model)
+def _select_next_revisions(field_name: str, model: SyncedModel) -> Select[Any]:
+    return select(col(model.revision), literal(field_name)).where(
+        col(model.user_id) == bindparam("user_id"), col(model.revision) > bindparam(field_name)
     )
-    return list(session.exec(statement.order_by(col(model.revision)).limit(PAGE_SIZE + 1)))
+
+
+def _select_public_columns(field_name: str, model: SyncedModel) -> Select[Any]:
+    (public_schema,) = get_args(SyncPage.model_fields[field_name].annotation)
+    return select(*(getattr(model, name) for name in public_schema.model_fields)).where(
+        col(model.user_id) == bindparam("user_id"),
+        col(model.revision) > bindparam(field_name),
+        col(model.revision) <= bindparam("last_revision"),
+    )
+
+
+# These are built once. The parameter that has a field's name is the lower bound of its revisions.
+_SELECT_NEXT_CHANGES = (
+    union_all(*(_select_next_revisions(name, model) for name, model in SYNCED_MODELS.items()))
+    .order_by("revision")
+    .limit(bindparam("row_limit"))
+)
+_SELECT_RECORDS = {name: _select_public_columns(name, model) for name, model in SYNCED_MODELS.items()}
 
 
 def read_changes(session: DatabaseSession, user_id: UUID, cursor_text: str | None) -> SyncPage:
@@ -87,22 +104,19 @@ def read_changes(session: DatabaseSession, user_id: UUID, cursor_text: str | Non
     if cursor.revision == user.revision:
         return SyncPage.model_validate({"cursor": str(cursor), "has_more": False, "user": user})
 
-    revisions_by_field = {
-        field_name: _list_next_revisions(session, model, user_id, cursor)
-        for field_name, model in SYNCED_MODELS.items()
+    connection = session.connection()
+    parameters: dict[str, object] = {
+        name: cursor.get_lower_bound(model) for name, model in SYNCED_MODELS.items()
     }
-    all_revisions = sorted(revision for revisions in revisions_by_field.values() for revision in revisions)
-    has_more = len(all_revisions) > PAGE_SIZE
-    last_revision = all_revisions[PAGE_SIZE - 1] if has_more else user.revision
+    parameters["user_id"] = user_id
+    changes = connection.execute(_SELECT_NEXT_CHANGES, parameters | {"row_limit": PAGE_SIZE + 1}).all()
+    has_more = len(changes) > PAGE_SIZE
+    last_revision = changes[PAGE_SIZE - 1].revision if has_more else user.revision
 
     records_by_field = {}
-    for field_name, revisions in revisions_by_field.items():
-        if revisions and revisions[0] <= last_revision:
-            model = SYNCED_MODELS[field_name]
-            is_in_page = col(model.revision).between(revisions[0], last_revision)
-            records_by_field[field_name] = session.exec(
-                select(model).where(model.user_id == user_id, is_in_page)
-            ).all()
+    for field_name in {field_name for _, field_name in changes[:PAGE_SIZE]}:
+        rows = connection.execute(_SELECT_RECORDS[field_name], parameters | {"last_revision": last_revision})
+        records_by_field[field_name] = [row._asdict() for row in rows.all()]
     next_cursor = SyncCursor(last_revision, cursor.snapshot_revision)
     return SyncPage.model_validate(
         {"cursor": str(next_cursor), "has_more": has_more, "user": user, **records_by_field}
