@@ -30,6 +30,7 @@ from deskmates.messages.router import router as messages_router
 from deskmates.messages.service import ThreadClearing
 from deskmates.model_keys.router import router as model_keys_router
 from deskmates.notes.feature import create_notes_feature
+from deskmates.purging.feature import create_purging_feature
 from deskmates.push.feature import create_push_feature
 from deskmates.reminders.feature import create_reminders_feature
 from deskmates.routines.feature import create_routines_feature
@@ -93,5 +94,6 @@ def create_features(resources: Resources, model_access: ModelAccess) -> list[Fea
         create_guide_feature(),
         create_integrations_feature(resources),
         create_billing_feature(resources),
+        create_purging_feature(resources),
         create_admin_feature(resources),
     ]

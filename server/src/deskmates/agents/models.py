@@ -30,6 +30,8 @@ class Agent(SyncedRecord, table=True):
     last_sequence: int = 0
     last_read_sequence: int = 0
     cleared_through_sequence: int = 0
+    # True while messages up to `cleared_through_sequence` remain to be deleted.
+    is_purge_pending: bool = Field(default=False, index=True)
     unread_count: int = 0
     last_message_text: str | None = None
     last_message_at: datetime | None = None

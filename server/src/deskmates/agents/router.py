@@ -35,8 +35,3 @@ async def update_agent(
     database: DatabaseDependency, user_id: CurrentUserId, agent_id: UUID, patch: AgentUpdate
 ) -> Agent:
     return await database.run_transaction(service.update_agent, user_id, agent_id, patch)
-
-
-@router.delete("/{agent_id}", status_code=204)
-async def delete_agent(database: DatabaseDependency, user_id: CurrentUserId, agent_id: UUID) -> None:
-    await database.run_transaction(service.delete_agent, user_id, agent_id)

@@ -112,11 +112,15 @@ def update_agent(session: DatabaseSession, user_id: UUID, agent_id: UUID, patch:
     return agent
 
 
-def delete_agent(session: DatabaseSession, user_id: UUID, agent_id: UUID) -> None:
-    agent = get_record(session, Agent, user_id, agent_id)
+def prepare_agent_deletion(session: DatabaseSession, agent: Agent) -> None:
+    """End the agent's turns, jobs, approvals and routines."""
     if agent.kind == "guide":
         raise GuideProtectedError("The guide agent cannot be deleted")
     session.run_hooks(AgentDeleting(agent))
     session.flush()
+
+
+def delete_agent(session: DatabaseSession, agent: Agent) -> None:
+    prepare_agent_deletion(session, agent)
     delete_record(session, agent)
-    _apply_agent_limit(session, user_id)
+    _apply_agent_limit(session, agent.user_id)

@@ -1,7 +1,7 @@
 """Leases on rows of background work."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
@@ -48,6 +48,6 @@ def list_abandoned_records(
     session: DatabaseSession, model: type[LeasedT], *, include_unexpired: bool
 ) -> Sequence[LeasedT]:
     """List rows whose lease expired, or with `include_unexpired` every leased row."""
-    expiry = col(model.lease_expires_at)
-    condition = expiry.is_not(None) if include_unexpired else expiry < session.current_time
-    return session.exec(select(model).where(condition)).all()
+    # SQLite uses the index for a range, but scans the table for IS NOT NULL.
+    expiry_limit = datetime.max.replace(tzinfo=UTC) if include_unexpired else session.current_time
+    return session.exec(select(model).where(col(model.lease_expires_at) < expiry_limit)).all()

@@ -22,12 +22,6 @@ async def list_messages(
     return await database.run_query(service.list_messages, user_id, agent_id, page)
 
 
-@router.delete("/messages", response_model=AgentPublic)
-async def clear_thread(database: DatabaseDependency, user_id: CurrentUserId, agent_id: UUID) -> Agent:
-    """Delete the thread's messages and approvals, and stop its turns. Other records stay."""
-    return await database.run_transaction(service.clear_thread, user_id, agent_id)
-
-
 @router.post("/read", response_model=AgentPublic)
 async def mark_thread_read(
     database: DatabaseDependency, user_id: CurrentUserId, agent_id: UUID, marker: ReadMarkerUpdate

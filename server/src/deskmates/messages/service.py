@@ -3,9 +3,10 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, delete, func, select
+from sqlmodel import col, func, select
 
 from deskmates.agents.models import Agent
+from deskmates.core.batch_deletion import delete_batch
 from deskmates.core.database import DatabaseSession
 from deskmates.core.pagination import InvalidCursorError, PageRequest, RecordPage, build_page
 from deskmates.core.schemas import MAX_INTEGER
@@ -89,8 +90,10 @@ def list_messages(
     session: DatabaseSession, user_id: UUID, agent_id: UUID, page: PageRequest
 ) -> RecordPage[Message]:
     """List messages newest first. The cursor is the sequence below which to read."""
-    get_record(session, Agent, user_id, agent_id)
-    statement = select(Message).where(Message.agent_id == agent_id)
+    agent = get_record(session, Agent, user_id, agent_id)
+    statement = select(Message).where(
+        Message.agent_id == agent_id, Message.sequence > agent.cleared_through_sequence
+    )
     if page.cursor:
         if not page.cursor.isdecimal() or int(page.cursor) > MAX_INTEGER:
             raise InvalidCursorError(page.cursor)
@@ -117,12 +120,20 @@ def mark_thread_read(session: DatabaseSession, user_id: UUID, agent_id: UUID, se
     return agent
 
 
+def delete_cleared_messages(session: DatabaseSession, agent: Agent) -> None:
+    """Delete one batch of cleared messages, and set `agent.is_purge_pending` if more remain."""
+    is_cleared = (col(Message.agent_id) == agent.id) & (
+        col(Message.sequence) <= agent.cleared_through_sequence
+    )
+    agent.is_purge_pending = not delete_batch(session, {"messages": is_cleared})
+
+
 def clear_thread(session: DatabaseSession, user_id: UUID, agent_id: UUID) -> Agent:
-    """Delete every message. `cleared_through_sequence` tells devices so, in place of tombstones."""
+    """Clear every message and delete the first batch. `cleared_through_sequence` replaces tombstones."""
     agent = get_record(session, Agent, user_id, agent_id)
     session.run_hooks(ThreadClearing(agent))
-    session.exec(delete(Message).where(col(Message.agent_id) == agent_id))
     agent.cleared_through_sequence = agent.last_read_sequence = agent.last_sequence
+    delete_cleared_messages(session, agent)
     agent.unread_count = 0
     agent.last_message_text = None
     agent.untrusted_content_sequence = None

@@ -34,6 +34,8 @@ class User(Record, table=True):
     revision: int = 0
     # The revision at the latest restore from a backup. Sync cursors issued before it are invalid.
     restored_revision: int = 0
+    # True from the deletion of a large account until its rows are purged.
+    is_deleted: bool = Field(default=False, index=True)
 
     @property
     def agent_limit(self) -> int:

@@ -17,6 +17,7 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_magic_codes")),
     )
+    op.create_index(op.f("ix_magic_codes_created_at"), "magic_codes", ["created_at"], unique=False)
     op.create_index(op.f("ix_magic_codes_email"), "magic_codes", ["email"], unique=False)
     op.create_table(
         "price_rules",
@@ -61,10 +62,12 @@ def upgrade() -> None:
         sa.Column("has_saved_memories", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("restored_revision", sa.Integer(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
         sa.CheckConstraint("coin_balance >= 0", name=op.f("ck_users_coin_balance_not_negative")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_is_deleted"), "users", ["is_deleted"], unique=False)
     op.create_table(
         "agents",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -85,6 +88,7 @@ def upgrade() -> None:
         sa.Column("last_sequence", sa.Integer(), nullable=False),
         sa.Column("last_read_sequence", sa.Integer(), nullable=False),
         sa.Column("cleared_through_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_purge_pending", sa.Boolean(), nullable=False),
         sa.Column("unread_count", sa.Integer(), nullable=False),
         sa.Column("last_message_text", sa.String(), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
@@ -96,6 +100,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_agents")),
     )
+    op.create_index(op.f("ix_agents_is_purge_pending"), "agents", ["is_purge_pending"], unique=False)
     op.create_index(
         op.f("ix_agents_user_id_created_at_id"), "agents", ["user_id", "created_at", "id"], unique=False
     )

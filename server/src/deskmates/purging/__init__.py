@@ -1,0 +1,1 @@
+"""Removal of cleared threads, deleted agents and deleted accounts, one batch of rows for each transaction."""
