@@ -4,6 +4,7 @@ const TRANSIENT_CODES = [
   'server_unreachable',
   'request_timeout',
   'rate_limited',
+  'database_unavailable',
   'invalid_session',
 ];
 

@@ -19,7 +19,7 @@ import { AuthHeading } from './AuthHeading';
 import { EmailField } from './EmailField';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'accountDeletion']);
   const { signOutReason } = useSession();
   const [mode, setMode] = useState<SignInMode>('signIn');
   const form = useSignInForm(mode);
@@ -42,6 +42,9 @@ export function SignInScreen(): ReactElement {
           <AuthHeading title={t(`${mode}.title`)} subtitle={t(`${mode}.subtitle`)} />
           {signOutReason === 'expired' && (
             <Banner icon="lock-clock" text={t('errors.invalid_session')} />
+          )}
+          {signOutReason === 'deleted' && (
+            <Banner icon="check-circle-outline" text={t('accountDeletion:done')} />
           )}
           <EmailField
             returnKeyType="next"

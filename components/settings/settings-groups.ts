@@ -11,6 +11,7 @@ import type { TextKey } from '@/hooks/use-text';
 
 import { AccountRow } from './AccountRow';
 import { AppearanceRow } from './AppearanceRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { LanguageRow } from './LanguageRow';
 import { OperatorStatusRow } from './OperatorStatusRow';
 import { PasswordRow } from './PasswordRow';
@@ -69,6 +70,7 @@ export const SETTINGS_GROUPS: SettingsGroup[] = [
     rows: [
       // Actions that end the session.
       SignOutRow,
+      DeleteAccountRow,
     ],
   },
 ];

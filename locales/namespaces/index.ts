@@ -1,4 +1,5 @@
 // Each export is an i18next namespace. In alphabetical order.
+export { accountDeletion } from './accountDeletion';
 export { activity } from './activity';
 export { agents } from './agents';
 export { approvals } from './approvals';
@@ -12,6 +13,7 @@ export { handoffs } from './handoffs';
 export { history } from './history';
 export { images } from './images';
 export { integrations } from './integrations';
+export { limits } from './limits';
 export { maps } from './maps';
 export { memory } from './memory';
 export { models } from './models';

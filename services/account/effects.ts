@@ -13,8 +13,8 @@ import { clearCache } from './storage-effects';
 /** Starts at sign-in and at each launch while signed in. Returns the function that stops it. */
 export type SignInEffect = (account: Account) => () => void;
 
-/** With `expired`, the server already refuses the token, so only local clean-up can succeed. */
-export type SignOutReason = 'requested' | 'expired';
+/** Unless `requested`, the server already refuses the token, so only local clean-up can succeed. */
+export type SignOutReason = 'requested' | 'expired' | 'deleted';
 
 /** Runs before the token is revoked. A failure does not prevent the sign-out. */
 export type SignOutEffect = (account: Account, reason: SignOutReason) => Promise<void>;

@@ -12,6 +12,7 @@ import { logUnexpectedError } from '@/utils/app-error';
 
 import { Account } from './account';
 import { SIGN_OUT_EFFECTS, type SignOutReason } from './effects';
+import { TokenRevoker } from './token-revoker';
 
 export interface SessionState {
   account: Account | null;
@@ -28,10 +29,23 @@ export class Session {
     signOutReason: null,
   }));
 
-  constructor(private readonly services: Services) {}
+  private readonly tokenRevoker: TokenRevoker;
+
+  constructor(private readonly services: Services) {
+    this.tokenRevoker = new TokenRevoker(services);
+  }
+
+  /** Stops all connections and retries without signing out. */
+  stop(): void {
+    this.store.getState().account?.stop();
+    this.tokenRevoker.stop();
+  }
 
   async restore(): Promise<void> {
-    const credentials = await readCredentials(this.services.secureStorage);
+    const [credentials] = await Promise.all([
+      readCredentials(this.services.secureStorage),
+      this.tokenRevoker.start().catch(logUnexpectedError),
+    ]);
     if (credentials) await this.openAccount(credentials, false);
   }
 
@@ -40,17 +54,20 @@ export class Session {
     await this.openAccount({ token, user }, shouldSetPassword);
   }
 
-  /** Signs out on the device at once, then tells the server if it can be reached. */
+  /** Signs out on the device at once, then tells the server as soon as it can be reached. */
   async signOut(reason: SignOutReason): Promise<void> {
     const { account } = this.store.getState();
     if (!account) return;
     account.stop();
     this.store.setState({ account: null, signOutReason: reason });
+    if (reason === 'requested') {
+      await this.tokenRevoker.addToken(account.token).catch(logUnexpectedError);
+    }
     await removeCredentials(this.services.secureStorage).catch(logUnexpectedError);
     await Promise.all(
       SIGN_OUT_EFFECTS.map((runEffect) => runEffect(account, reason).catch(logUnexpectedError)),
     );
-    if (reason === 'requested') await account.api.post('/auth/logout').catch(logUnexpectedError);
+    if (reason === 'requested') await this.tokenRevoker.revokeTokens();
   }
 
   private async openAccount(credentials: Credentials, shouldSetPassword = false): Promise<void> {

@@ -73,7 +73,7 @@ export class TestApp {
     );
     this.closeApp = () => {
       unmount();
-      runtime.session.store.getState().account?.stop();
+      runtime.session.stop();
     };
     await applyChange(() => runtime.start());
     // Screens mount when the step above ends; this completes the requests that they start.

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Literal
+from urllib.parse import urlsplit
 
 from fastapi import APIRouter, Depends, Request
 from pydantic import Field
@@ -75,6 +76,12 @@ STATUS_CHECKS = [
     StatusCheck("purchases", "store", lambda settings: settings.receipt_public_key is not None),
     StatusCheck("rewards", "store", are_rewards_available),
     StatusCheck("mail", "delivery", lambda settings: settings.smtp_url is not None),
+    StatusCheck(
+        "push",
+        "delivery",
+        lambda settings: bool(settings.push_url),
+        lambda settings: [urlsplit(settings.push_url).hostname],
+    ),
 ]
 
 router = APIRouter(tags=["operations"], dependencies=[Depends(get_current_user_id)])
