@@ -7,8 +7,10 @@ from typing import Any
 from sqlalchemy import Engine, event
 from sqlmodel import SQLModel
 
-# Operators fill these tables, which stay at a few rows.
-BOUNDED_TABLE_NAMES = {"price_rules", "setting_overrides"}
+# Two tables that operators fill, and a queue that is emptied as it is read.
+BOUNDED_TABLE_NAMES = {"price_rules", "setting_overrides", "revocations"}
+# Once a minute a reader compares every user with their search index. That spares each write an index update.
+INTENDED_SCAN = "FROM users LEFT OUTER JOIN search_partitions"
 DATA_STATEMENT_PATTERN = re.compile(r"\s*(SELECT|INSERT|UPDATE|DELETE|WITH)\b")
 
 
@@ -32,6 +34,7 @@ class StatementLog:
             return [
                 f"{row.detail}: {' '.join(statement.split())}"
                 for statement, parameters in list(self._parameters_by_statement.items())
+                if INTENDED_SCAN not in statement
                 for row in connection.exec_driver_sql(f"EXPLAIN QUERY PLAN {statement}", parameters)
                 if row.detail.startswith("SCAN ") and row.detail.split()[1] in table_names
             ]

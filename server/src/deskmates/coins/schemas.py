@@ -2,10 +2,10 @@ from datetime import datetime
 from uuid import UUID
 
 from deskmates.coins.models import LedgerReason
-from deskmates.core.schemas import ApiModel
+from deskmates.core.schemas import RowPublic
 
 
-class CoinLedgerPublic(ApiModel):
+class CoinLedgerPublic(RowPublic):
     id: UUID
     delta: int
     reason: LedgerReason

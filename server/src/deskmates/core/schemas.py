@@ -64,7 +64,14 @@ def declare_optional(description: str | None = None) -> Any:
     return Field(default_factory=lambda: None, description=description)
 
 
-class SyncedPublic(ApiModel):
+class RowPublic(ApiModel):
+    """A payload that is read from a table row."""
+
+    # Looking up each camelCase alias on the row first would take most of the validation time.
+    model_config = ConfigDict(validate_by_alias=False)
+
+
+class SyncedPublic(RowPublic):
     """The fields that every synced record has."""
 
     id: UUID

@@ -116,7 +116,8 @@ def read_changes(session: DatabaseSession, user_id: UUID, cursor_text: str | Non
     records_by_field = {}
     for field_name in {field_name for _, field_name in changes[:PAGE_SIZE]}:
         rows = connection.execute(_SELECT_RECORDS[field_name], parameters | {"last_revision": last_revision})
-        records_by_field[field_name] = [row._asdict() for row in rows.all()]
+        column_names = tuple(rows.keys())
+        records_by_field[field_name] = [dict(zip(column_names, row, strict=True)) for row in rows.all()]
     next_cursor = SyncCursor(last_revision, cursor.snapshot_revision)
     return SyncPage.model_validate(
         {"cursor": str(next_cursor), "has_more": has_more, "user": user, **records_by_field}

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from pydantic import Field
 
-from deskmates.core.schemas import ApiModel
+from deskmates.core.schemas import ApiModel, RowPublic
 
 
-class DailyUsagePublic(ApiModel):
+class DailyUsagePublic(RowPublic):
     day: date
     agent_id: UUID = Field(description="The agent may have been deleted.")
     input_tokens: int
