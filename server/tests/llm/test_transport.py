@@ -11,6 +11,7 @@ from aiohttp import web
 from deskmates.llm import streaming
 from deskmates.llm.errors import ModelError, ModelRequestRejectedError, ModelUnavailableError
 from dev.loopback import serve_on_loopback
+from dev.model_protocols.chat_completions import build_delta_chunk
 from dev.model_server import ScriptedReply
 
 COMPARED_HEADERS = ("Authorization", "X-Api-Key", "anthropic-version")
@@ -94,3 +95,18 @@ async def test_batched_reading_keeps_every_token_and_a_reusable_connection(calle
 
     assert [reply.text for reply in replies] == [text, text]
     assert "".join(caller.fragments) == text * 2
+
+
+@pytest.mark.parametrize(
+    ("stream_count", "expected_seconds"), [(1, 0.1), (80, 0.1), (160, 0.2), (5_000, 0.25)]
+)
+def test_read_interval_grows_with_the_stream_count_up_to_a_limit(stream_count, expected_seconds):
+    assert streaming.compute_read_interval(stream_count) == expected_seconds
+
+
+@pytest.mark.parametrize("provider", ["openai_compatible"])
+async def test_content_given_as_parts_yields_only_its_text(caller, model):
+    parts = [{"type": "thinking", "thinking": []}, {"type": "text", "text": "Hello"}]
+    model.queue_replies(ScriptedReply(raw_events=[build_delta_chunk({"content": parts}, "stop")]))
+
+    assert (await caller.request_reply()).text == "Hello"

@@ -15,6 +15,7 @@ from deskmates.llm.errors import PERSONAL_KEY_ERROR_TYPES, ModelError, ModelTime
 from deskmates.llm.listings import list_anthropic_models, list_openai_models
 from deskmates.llm.provider_data import adapt_request, tag_provider_data
 from deskmates.llm.responses.client import stream_response
+from deskmates.llm.streaming import ReplyReader
 from deskmates.llm.tokens import estimate_usage
 from deskmates.llm.transport import ModelTransport
 from deskmates.llm.types import (
@@ -92,11 +93,12 @@ class MultiProviderClient:
 
     def __init__(self, get_http_session: Callable[[], aiohttp.ClientSession]) -> None:
         self._get_http_session = get_http_session
+        self._reader = ReplyReader()
 
     async def stream_reply(
         self, config: ModelConfig, request: ModelRequest, on_text: TextListener
     ) -> ModelReply:
-        transport = ModelTransport(self._get_http_session(), config)
+        transport = ModelTransport(self._get_http_session(), self._reader, config)
         fingerprint = config.compute_fingerprint()
         async with _convert_personal_key_errors(config), enforce_timeout(REQUEST_TIMEOUT_SECONDS):
             reply = await _stream_with_retries(transport, adapt_request(request, fingerprint), on_text)
@@ -106,7 +108,7 @@ class MultiProviderClient:
         )
 
     async def list_models(self, config: ModelConfig) -> list[ModelDescription]:
-        transport = ModelTransport(self._get_http_session(), config)
+        transport = ModelTransport(self._get_http_session(), self._reader, config)
         async with _convert_personal_key_errors(config):
             if config.provider == "anthropic":
                 return await list_anthropic_models(transport)

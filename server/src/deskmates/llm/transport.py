@@ -10,7 +10,7 @@ import orjson
 from pydantic import BaseModel, ValidationError
 
 from deskmates.llm.errors import ModelTimeoutError, ModelUnavailableError, convert_error_response
-from deskmates.llm.streaming import ReplyAssembler, read_reply
+from deskmates.llm.streaming import ReplyAssembler, ReplyReader
 from deskmates.llm.types import ModelConfig, ModelReply
 
 ANTHROPIC_API_VERSION = "2026-10-21"
@@ -22,15 +22,16 @@ ResponseT = TypeVar("ResponseT", bound=BaseModel)
 class ModelTransport:
     """Sends requests to `config.base_url`. Every failure is raised as a `ModelError`."""
 
-    def __init__(self, http_session: aiohttp.ClientSession, config: ModelConfig) -> None:
+    def __init__(self, http_session: aiohttp.ClientSession, reader: ReplyReader, config: ModelConfig) -> None:
         self.config = config
         self._http_session = http_session
+        self._reader = reader
 
     async def stream_reply(self, path: str, body: dict[str, Any], assembler: ReplyAssembler) -> ModelReply:
         encoded_body = orjson.dumps({"model": self.config.model, "stream": True, **body})
         payload = aiohttp.BytesIOPayload(io.BytesIO(encoded_body), content_type="application/json")
         async with self._send_request("POST", path, payload) as response:
-            return await read_reply(response, assembler)
+            return await self._reader.read_reply(response, assembler)
 
     async def fetch_json(self, path: str, response_model: type[ResponseT]) -> ResponseT:
         async with self._send_request("GET", path) as response:

@@ -1,6 +1,7 @@
 """Coalescing of streamed text into `message:delta` events."""
 
 import asyncio
+import time
 from uuid import uuid4
 
 from deskmates.core.events import EventQueue
@@ -25,6 +26,7 @@ class DeltaStream:
         self._fragments: list[str] = []
         self._sent_fragment_count = 0
         self._sequence = 0
+        self._next_flush_time = 0.0
         self._timer: asyncio.TimerHandle | None = None
 
     def get_text(self) -> str:
@@ -35,7 +37,8 @@ class DeltaStream:
         if self._sequence == 0:
             self.flush()
         elif self._timer is None:
-            self._timer = asyncio.get_running_loop().call_later(COALESCING_INTERVAL_SECONDS, self.flush)
+            delay_seconds = max(self._next_flush_time - time.monotonic(), 0)
+            self._timer = asyncio.get_running_loop().call_later(delay_seconds, self.flush)
 
     def flush(self) -> None:
         if self._timer is not None:
@@ -48,6 +51,7 @@ class DeltaStream:
             self._events.publish_event(self._user_id, event)
             self._sent_fragment_count = len(self._fragments)
             self._sequence += 1
+            self._next_flush_time = time.monotonic() + COALESCING_INTERVAL_SECONDS
 
     def publish_snapshot(self) -> None:
         if text := "".join(self._fragments[: self._sent_fragment_count]):

@@ -21,6 +21,13 @@ def _parse_usage(usage: dict[str, Any]) -> TokenUsage:
     return TokenUsage(input_tokens, output_tokens)
 
 
+def _extract_text(content: str | list[dict[str, Any]] | None) -> str | None:
+    """Some compatible servers send a list of text and thinking parts."""
+    if isinstance(content, list):
+        return "".join(part["text"] for part in content if part.get("type") == "text")
+    return content
+
+
 class ChatCompletionAssembler:
     def __init__(self, on_text: TextListener) -> None:
         self._is_complete = False
@@ -45,7 +52,7 @@ class ChatCompletionAssembler:
             self._usage = _parse_usage(usage)
         for choice in event.get("choices") or ():
             delta = choice.get("delta") or {}
-            if text := delta.get("content") or delta.get("refusal"):
+            if text := _extract_text(delta.get("content")) or delta.get("refusal"):
                 self._text_fragments.append(text)
                 self._on_text(text)
             for fragment in delta.get("tool_calls") or ():
