@@ -1,6 +1,7 @@
 """The `deskmates` command."""
 
 import asyncio
+import gc
 import json
 import secrets
 from collections.abc import Iterator
@@ -57,7 +58,10 @@ def run_server(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Apply migrations, then run the server and its scheduler."""
     with _open_database() as settings:
         logger.info("server_starting", host=host, port=port)
-        create_http_server(create_app(settings, Adapters()), host, port).run()
+        http_server = create_http_server(create_app(settings, Adapters()), host, port)
+        # Otherwise each full collection would scan all modules and schemas, and stall the event loop.
+        gc.freeze()
+        http_server.run()
 
 
 @cli.command("worker")

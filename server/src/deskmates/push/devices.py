@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 
 from deskmates.core.database import DatabaseSession
@@ -10,6 +11,9 @@ from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
 MAX_DEVICE_COUNT = 10
+
+# This runs for every reply, so it is built once.
+_SELECT_ANY_DEVICE = select(Device.id).where(Device.user_id == bindparam("user_id")).limit(1)
 
 
 def register_device(
@@ -45,4 +49,4 @@ def remove_device(session: DatabaseSession, user_session: UserSession) -> None:
 
 
 def has_device(session: DatabaseSession, user_id: UUID) -> bool:
-    return session.exec(select(Device.id).where(Device.user_id == user_id).limit(1)).first() is not None
+    return session.connection().scalar(_SELECT_ANY_DEVICE, {"user_id": user_id}) is not None

@@ -1,7 +1,11 @@
 """Access to a user's records: ownership, revisions and tombstones."""
 
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
+
+from sqlalchemy import Executable, bindparam
+from sqlmodel import select
 
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import NotFoundError
@@ -13,13 +17,26 @@ from deskmates.users.service import allocate_revision, get_user
 OwnedT = TypeVar("OwnedT", bound=OwnedRecord)
 
 
+@cache
+def _build_select_by_id(model: type[OwnedRecord]) -> Executable:
+    return select(model).where(model.id == bindparam("id"))
+
+
+def _load_record(session: DatabaseSession, model: type[OwnedT], record_id: UUID) -> OwnedT | None:
+    """Like `session.get`, which builds its statement again for each query."""
+    if session.identity_key(model, record_id) in session.identity_map:
+        return session.get(model, record_id)
+    record: OwnedT | None = session.scalar(_build_select_by_id(model), {"id": record_id})
+    return record
+
+
 def find_record(
     session: DatabaseSession, model: type[OwnedT], user_id: UUID, record_id: UUID
 ) -> OwnedT | None:
     """Load a record if it belongs to the user. A write transaction locks the user first."""
     if not session.is_read_only:
         get_user(session, user_id)
-    record = session.get(model, record_id)
+    record = _load_record(session, model, record_id)
     return record if record is not None and record.user_id == user_id else None
 
 

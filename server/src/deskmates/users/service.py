@@ -2,12 +2,16 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import NotFoundError
 from deskmates.users.models import User
 from deskmates.users.schemas import SyncChangedEvent, UserUpdate
+
+_SELECT_USER = select(User).where(User.id == bindparam("id")).execution_options(populate_existing=True)
+_LOCK_USER = _SELECT_USER.with_for_update()
 
 
 @dataclass(frozen=True)
@@ -20,7 +24,8 @@ def get_user(session: DatabaseSession, user_id: UUID) -> User:
     """Load the user. In a write transaction this locks the row, which serializes that user's writes."""
     loaded_users: dict[UUID, User] = session.info.setdefault("loaded_users", {})
     if user_id not in loaded_users:
-        user = session.get(User, user_id, with_for_update=not session.is_read_only, populate_existing=True)
+        statement = _SELECT_USER if session.is_read_only else _LOCK_USER
+        user = session.scalar(statement, {"id": user_id})
         if user is None:
             raise NotFoundError(f"No user has id={user_id}")
         loaded_users[user_id] = user
