@@ -66,7 +66,7 @@ def load_thread_context(
         rows=load_message_rows(
             session,
             agent.id,
-            after_sequence=window.cut_sequence,
+            after_sequence=max(window.cut_sequence, agent.cleared_through_sequence),
             through_sequence=turn.sequence,
             row_limit=MAX_HISTORY_ROW_COUNT,
         ),

@@ -83,7 +83,7 @@ def _load_transcripts(session: DatabaseSession, request: SummaryRequest) -> tupl
     rows = load_message_rows(
         session,
         request.agent.id,
-        after_sequence=request.window.summary_sequence,
+        after_sequence=max(request.window.summary_sequence, request.agent.cleared_through_sequence),
         through_sequence=request.cut_sequence,
         row_limit=MAX_SOURCE_ROW_COUNT,
     )
