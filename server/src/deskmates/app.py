@@ -55,7 +55,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     job_handlers = [handler for feature in features for handler in feature.job_handlers]
     periodic_tasks = [task for feature in features for task in feature.periodic_tasks]
 
-    realtime_server = RealtimeServer(resources)
     summarizer = ThreadSummarizer(resources.database, model_access)
     turn_runner = TurnRunner(
         TurnDependencies(
@@ -68,6 +67,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
             fallback_responders,
         )
     )
+    realtime_server = RealtimeServer(resources, turn_runner)
     job_runner = JobRunner(resources, job_handlers)
     scheduler = Scheduler(
         periodic_tasks + turn_runner.periodic_tasks + job_runner.periodic_tasks, resources.signals

@@ -10,12 +10,13 @@ from limits import RateLimitItemPerMinute
 from pydantic import ValidationError
 
 from deskmates.core.background import TaskSet
+from deskmates.core.client_managers import create_client_manager
 from deskmates.core.errors import InvalidInputError, convert_exception, format_validation_errors
 from deskmates.core.metrics import CONNECTED_SOCKETS
 from deskmates.core.resources import Resources
 from deskmates.core.schemas import ApiModel, InputModel
-from deskmates.core.settings import REDIS_TIMEOUT_SECONDS, Settings
 from deskmates.turns.deltas import DEVICE_CONNECTED
+from deskmates.turns.runner import TurnRunner
 from deskmates.turns.schemas import (
     ErrorAcknowledgement,
     MessageCancelAcknowledgement,
@@ -23,7 +24,7 @@ from deskmates.turns.schemas import (
     MessageSendAcknowledgement,
     MessageSendRequest,
 )
-from deskmates.turns.service import cancel_turn, send_user_message
+from deskmates.turns.service import cancel_turn
 from deskmates.users.limits import LimitReachedError
 from deskmates.users.sessions import SESSION_REVOKED, authenticate_token, enforce_request_rate
 
@@ -51,23 +52,14 @@ def _parse_request(request_model: type[RequestT], payload: object) -> RequestT:
         raise InvalidInputError(format_validation_errors(error.errors())) from None
 
 
-def _create_client_manager(settings: Settings) -> socketio.AsyncRedisManager | None:
-    """With Redis, an event reaches the user's devices on every node."""
-    if not settings.redis_url:
-        return None
-    redis_options = {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS, "socket_timeout": None}
-    return socketio.AsyncRedisManager(
-        settings.redis_url, channel="deskmates:socket", redis_options=redis_options
-    )
-
-
 class RealtimeServer:
-    def __init__(self, resources: Resources) -> None:
+    def __init__(self, resources: Resources, turn_runner: TurnRunner) -> None:
         self._resources = resources
+        self._turn_runner = turn_runner
         self._tasks = TaskSet()
         self.socket_server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=_create_client_manager(resources.settings),
+            client_manager=create_client_manager(resources.settings),
             # Handles one client's events one at a time, in the order of arrival.
             async_handlers=False,
             # Authentication is by token and never by cookie, so the origin grants nothing.
@@ -151,7 +143,7 @@ class RealtimeServer:
 
     async def _send_message(self, user_id: UUID, request: MessageSendRequest) -> MessageSendAcknowledgement:
         await self._resources.rate_limiter.enforce_limit(MESSAGES_PER_USER, str(user_id))
-        message = await self._resources.database.run_transaction(send_user_message, user_id, request)
+        message = await self._turn_runner.send_message(user_id, request)
         return MessageSendAcknowledgement.model_validate({"message": message, "turn_id": message.turn_id})
 
     async def _cancel_turn(

@@ -26,11 +26,11 @@ class TaskSet:
 
     def __init__(self) -> None:
         self._tasks: set[asyncio.Task[Any]] = set()
-        self._is_draining = False
+        self.is_draining = False
         self.is_closed = False
 
     def start_task(self, coroutine: Coroutine[Any, Any, object]) -> None:
-        if self._is_draining:
+        if self.is_draining:
             coroutine.close()
             return
         task = asyncio.create_task(coroutine)
@@ -39,7 +39,7 @@ class TaskSet:
 
     async def close(self, grace_seconds: float = 0) -> None:
         """Start no more tasks, and cancel those that still run after `grace_seconds`."""
-        self._is_draining = True
+        self.is_draining = True
         if self._tasks and grace_seconds:
             await asyncio.wait(self._tasks, timeout=grace_seconds)
         self.is_closed = True

@@ -60,6 +60,10 @@ class DatabaseSession(Session):
         """Send `signal` after the commit, once for each distinct `key`."""
         self.pending_signals[signal, str(key)] = None
 
+    def discard_signal(self, signal: Signal, key: UUID | str = "") -> None:
+        """Undo `send_signal`, when this transaction has itself done the work that `signal` requests."""
+        self.pending_signals.pop((signal, str(key)), None)
+
     def run_hooks(self, change: object) -> None:
         """Run the hooks registered for the type of `change`, inside this transaction."""
         for hook in self._hooks.get(type(change), ()):

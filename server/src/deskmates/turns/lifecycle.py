@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Any, Literal
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from deskmates.agents.models import Agent
@@ -42,6 +43,13 @@ FAILURE_PREVIEW = LocalizedText(
     en="Couldn’t finish the reply", es="No se pudo terminar la respuesta", zh="未能完成回复"
 )
 
+_SELECT_NEXT_TURN = (
+    select(Turn)
+    .filter_by(agent_id=bindparam("agent_id"), state="queued")
+    .order_by(col(Turn.sequence))
+    .limit(1)
+)
+
 
 class TurnInterruptedError(DeskmatesError):
     code = "turn_interrupted"
@@ -67,8 +75,15 @@ def list_turns_to_cancel(session: DatabaseSession) -> Sequence[UUID]:
 
 
 def _find_next_turn(session: DatabaseSession, agent_id: UUID) -> Turn | None:
-    statement = select(Turn).filter_by(agent_id=agent_id, state="queued").order_by(col(Turn.sequence))
-    return session.exec(statement.limit(1)).first()
+    return session.scalar(_SELECT_NEXT_TURN, {"agent_id": agent_id})
+
+
+def _start_turn(session: DatabaseSession, agent: Agent, turn: Turn) -> None:
+    turn.state = "running"
+    acquire_lease(session, turn)
+    apply_thread_restrictions(agent, turn)
+    agent.active_turn_id = turn.id
+    save_record(session, agent)
 
 
 def claim_next_turn(session: DatabaseSession, agent_id: UUID) -> Turn | None:
@@ -78,11 +93,21 @@ def claim_next_turn(session: DatabaseSession, agent_id: UUID) -> Turn | None:
     if agent is None or agent.active_turn_id is not None:
         return None
     if turn := _find_next_turn(session, agent_id):
-        turn.state = "running"
-        acquire_lease(session, turn)
-        apply_thread_restrictions(agent, turn)
-        agent.active_turn_id = turn.id
-        save_record(session, agent)
+        _start_turn(session, agent, turn)
+    return turn
+
+
+def claim_after_enqueue(session: DatabaseSession, new_turn: Turn) -> Turn | None:
+    """Like `claim_next_turn`, in the transaction that queued `new_turn`."""
+    agent = get_record(session, Agent, new_turn.user_id, new_turn.agent_id)
+    # Either the thread starts now, or the end of its running turn sends the signal.
+    session.discard_signal(TURN_QUEUED, agent.id)
+    if agent.active_turn_id is not None:
+        return None
+    # A flush here would write the turn, the agent and the user twice.
+    with session.no_autoflush:
+        turn = _find_next_turn(session, agent.id) or new_turn
+    _start_turn(session, agent, turn)
     return turn
 
 

@@ -46,7 +46,7 @@ class TurnDependencies:
 class TurnLoop:
     def __init__(self, dependencies: TurnDependencies, turn: Turn) -> None:
         self._dependencies = dependencies
-        self._turn = turn
+        self.turn = turn
         self._attempt = MeteredAttempt(turn, dependencies.resources.database)
         self._executor = ToolCallExecutor(self._attempt, dependencies.tools)
         load_context = partial(
@@ -59,9 +59,14 @@ class TurnLoop:
         )
         self.stream = DeltaStream(dependencies.resources.events, turn)
 
+    def preload_inputs(self, session: DatabaseSession) -> None:
+        """Save the first step's query, unless an approved call will change the thread before that step."""
+        if self.turn.origin != "approval":
+            self._requester.preload_inputs(session)
+
     async def run_steps(self) -> None:
-        if self._turn.origin == "approval" and self._turn.source_id:
-            await self._executor.execute_approved_call(self._turn.source_id)
+        if self.turn.origin == "approval" and self.turn.source_id:
+            await self._executor.execute_approved_call(self.turn.source_id)
         try:
             await self._run_model_steps()
         except ModelError:
@@ -88,7 +93,7 @@ class TurnLoop:
         for step_index in range(MAX_STEP_COUNT):
             reply = await self._requester.request_reply(self.stream)
             if not reply.tool_calls:
-                if step_index == 0 and self._turn.origin == "user" and not reply.text.strip():
+                if step_index == 0 and self.turn.origin == "user" and not reply.text.strip():
                     raise ModelUnavailableError("The model's reply has no text and no tool call")
                 await self._attempt.run_transaction(
                     end_turn,
@@ -107,7 +112,7 @@ class TurnLoop:
     async def _run_tool_step(self, reply: ModelReply) -> None:
         step_id = self.stream.message_id
         step_values = {"step_id": step_id, "provider_data": reply.provider_data}
-        self.stream = DeltaStream(self._dependencies.resources.events, self._turn)
+        self.stream = DeltaStream(self._dependencies.resources.events, self.turn)
         if reply.text:
             await defer_cancellation(
                 self._attempt.run_transaction(

@@ -4,6 +4,8 @@ import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from sqlalchemy.exc import SQLAlchemyError
+
 from deskmates.agents.models import Agent
 from deskmates.agents.service import get_active_agent
 from deskmates.context_window.budget import MessageAttachments, ThreadContext, fit_request
@@ -25,6 +27,7 @@ from deskmates.users.records import get_record
 MIN_REDUCED_CONTEXT_TOKENS = 3_000
 
 ContextLoader = Callable[[DatabaseSession, Turn, Agent], ThreadContext]
+_StoredInputs = tuple[Agent, ModelConfig, ThreadContext]
 
 
 @dataclass(frozen=True)
@@ -58,14 +61,24 @@ class ModelRequester:
         self._attachment_reader = attachment_reader
         self._attachments: MessageAttachments | None = None
         self._reduced_context_tokens: int | None = None
+        self._preloaded_inputs: _StoredInputs | None = None
+
+    def preload_inputs(self, session: DatabaseSession) -> None:
+        """Load the first request's inputs in the transaction that claims the turn."""
+        # The history query bypasses the ORM and so does not flush the messages of this transaction.
+        session.flush()
+        try:
+            self._preloaded_inputs = self._load_inputs(session, self._turn)
+        except SQLAlchemyError:
+            raise
+        except Exception:
+            # The error must fail the turn and not this transaction, so `request_reply` raises it again.
+            self._preloaded_inputs = None
 
     async def request_reply(self, stream: DeltaStream) -> ModelReply:
         """Stream the next step. An overflow and a refused image are each retried once in a turn."""
-        try:
-            agent, config, context = await self._attempt.run_query(self._load_inputs)
-        except AgentBudgetReachedError:
-            await self._model_access.announce_pause(self._turn.user_id, self._turn.agent_id)
-            raise
+        agent, config, context = self._preloaded_inputs or await self._query_inputs()
+        self._preloaded_inputs = None
         if self._attachments is None:
             self._attachments = await self._attachment_reader.load_attachments(self._turn.user_id, context)
         inputs = _StepInputs(agent, config, context, self._attachments)
@@ -83,7 +96,14 @@ class ModelRequester:
         await self._attempt.run_transaction(_store_image_refusal, max(self._attachments.images))
         return reply
 
-    def _load_inputs(self, session: DatabaseSession, turn: Turn) -> tuple[Agent, ModelConfig, ThreadContext]:
+    async def _query_inputs(self) -> _StoredInputs:
+        try:
+            return await self._attempt.run_query(self._load_inputs)
+        except AgentBudgetReachedError:
+            await self._model_access.announce_pause(self._turn.user_id, self._turn.agent_id)
+            raise
+
+    def _load_inputs(self, session: DatabaseSession, turn: Turn) -> _StoredInputs:
         agent = get_active_agent(session, turn.user_id, turn.agent_id)
         if self._is_background:
             check_agent_budget(session, agent)

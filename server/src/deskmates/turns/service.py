@@ -2,9 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import get_args
 from uuid import UUID
 
-from sqlmodel import select
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 
 from deskmates.agents.models import Agent
 from deskmates.agents.service import get_active_agent
@@ -14,12 +16,16 @@ from deskmates.messages.models import Message
 from deskmates.messages.service import allocate_sequence
 from deskmates.tools.types import TurnOrigin
 from deskmates.turns.lifecycle import TURN_CANCELLED, TURN_QUEUED, end_turn
-from deskmates.turns.models import Turn
+from deskmates.turns.models import Turn, TurnState
 from deskmates.turns.schemas import MAX_MESSAGE_LENGTH, MessageSendRequest
 from deskmates.turns.transcript import append_turn_message, discard_unfinished_reply, list_turn_messages
 from deskmates.users.limits import check_record_limit
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user
+
+_SELECT_SENT_TURN = select(Turn).filter_by(
+    agent_id=bindparam("agent_id"), client_message_id=bindparam("client_message_id")
+)
 
 
 class MessageTooLongError(InvalidInputError):
@@ -73,16 +79,18 @@ def _list_uncleared_messages(session: DatabaseSession, turn: Turn) -> Sequence[M
     raise MessageClearedError(f"The messages of turn_id={turn.id} were deleted when the thread was cleared")
 
 
-def send_user_message(session: DatabaseSession, user_id: UUID, request: MessageSendRequest) -> Message:
+def send_user_message(
+    session: DatabaseSession, user_id: UUID, request: MessageSendRequest
+) -> UserMessageStored:
     """Store the message and queue its turn, once for each `client_message_id`."""
     if len(request.text) > MAX_MESSAGE_LENGTH:
         raise MessageTooLongError(
             f"text has {len(request.text)} characters; the limit is {MAX_MESSAGE_LENGTH}"
         )
     agent = get_record(session, Agent, user_id, request.agent_id)
-    statement = select(Turn).filter_by(agent_id=agent.id, client_message_id=request.client_message_id)
-    if existing_turn := session.exec(statement).first():
-        return _list_uncleared_messages(session, existing_turn)[0]
+    parameters = {"agent_id": agent.id, "client_message_id": request.client_message_id}
+    if existing_turn := session.scalar(_SELECT_SENT_TURN, parameters):
+        return UserMessageStored(existing_turn, _list_uncleared_messages(session, existing_turn)[0])
     if get_active_agent(session, user_id, agent.id).kind == "image":
         raise InvalidInputError(f"agent_id={agent.id} has kind=image and takes no chat messages")
     check_record_limit(session, Message, user_id)
@@ -99,8 +107,9 @@ def send_user_message(session: DatabaseSession, user_id: UUID, request: MessageS
         client_message_id=request.client_message_id,
         composed_at=min(request.composed_at or session.current_time, session.current_time),
     )
-    session.run_hooks(UserMessageStored(turn, message))
-    return message
+    stored = UserMessageStored(turn, message)
+    session.run_hooks(stored)
+    return stored
 
 
 def cancel_turn(session: DatabaseSession, user_id: UUID, turn_id: UUID) -> None:
@@ -114,7 +123,12 @@ def cancel_turn(session: DatabaseSession, user_id: UUID, turn_id: UUID) -> None:
 
 
 def _has_later_turn(session: DatabaseSession, turn: Turn) -> bool:
-    statement = select(Turn.id).where(Turn.agent_id == turn.agent_id, Turn.sequence > turn.sequence)
+    # Naming every state lets the index on agent, state and sequence serve the query.
+    statement = select(Turn.id).where(
+        Turn.agent_id == turn.agent_id,
+        col(Turn.state).in_(get_args(TurnState)),
+        Turn.sequence > turn.sequence,
+    )
     return session.exec(statement.limit(1)).first() is not None
 
 
