@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DetailLine } from '@/components/activity/DetailLine';
-import { ApprovalFieldView } from '@/components/approvals/ApprovalFieldView';
 import { ShowInChatButton } from '@/components/chat/ShowInChatButton';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -19,6 +18,7 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useRecord } from '@/hooks/use-records';
 import type { ActionPublic } from '@/types/api.generated';
 
+import { ActionFields } from './ActionFields';
 import { ActionSummary } from './ActionSummary';
 import { UndoControl } from './UndoControl';
 
@@ -46,22 +46,11 @@ function ActionDetails({ action }: { action: ActionPublic }): ReactElement {
   const { t } = useTranslation('history');
   const { formatDateTime } = useDateFormatter();
   const { recordType, approvedAt } = action;
-  // The summary names the record, so its id adds nothing.
-  const fields = action.fields.filter(({ name }) => !(recordType && name.endsWith('_id')));
-  const wasSent = action.account !== null && action.status === 'succeeded';
 
   return (
     <ScrollContent>
       <ActionSummary action={action} />
-      {fields.length > 0 && (
-        <Section title={t(wasSent ? 'sentValues' : 'values')}>
-          <Card style={styles.card}>
-            {fields.map((field) => (
-              <ApprovalFieldView key={field.name} field={field} />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <ActionFields action={action} />
       <Section title={t('cause')}>
         <Card style={styles.card}>
           <DetailLine icon="play-circle-outline" text={t(`origins.${action.origin}`)} />

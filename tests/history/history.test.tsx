@@ -86,7 +86,7 @@ test('an outside action shows what was sent as plain text, and has no Undo', asy
     toolName: 'send_mail',
     account: 'Gmail (ada@example.com)',
     approvedAt: action.createdAt,
-    fields: [{ name: 'body', value: '**Hello** Maya' }],
+    fields: [{ name: 'body', value: '**Hello** Maya', editable: true }],
     recordType: null,
     undoState: null,
   };
@@ -97,4 +97,18 @@ test('an outside action shows what was sent as plain text, and has no Undo', asy
   expect(screen.getByText('Gmail (ada@example.com)')).toBeOnTheScreen();
   expect(screen.getByText('Approved by you')).toBeOnTheScreen();
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('a record’s values are formatted, without its id', async () => {
+  action.fields = [
+    { name: 'task_id', value: 'task-1', editable: false },
+    { name: 'due', value: '2020-01-10T09:00', editable: false },
+    { name: 'done', value: 'true', editable: false },
+  ];
+
+  await app.open(`/history/${action.id}`);
+
+  expect(await screen.findByText(/^Fri, Jan 10, 2020, 9:00/)).toBeOnTheScreen();
+  expect(screen.getByText('Yes')).toBeOnTheScreen();
+  expect(screen.queryByText('task-1')).toBeNull();
 });

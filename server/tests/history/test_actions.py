@@ -1,8 +1,16 @@
+from datetime import timedelta
+from uuid import UUID
+
 import pytest
 
+from deskmates.jobs.models import Job
 from deskmates.tools.errors import ToolError
+from deskmates.tools.types import ApprovalField
+from deskmates.turns.approvals import request_job_approval
+from dev.model_server import call_tool
 from tests.support.assertions import assert_error
 from tests.support.letters import LETTER, LetterService, get_field_values, wait_for_approval
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture
@@ -77,3 +85,36 @@ async def test_history_outlives_a_cleared_thread(user, agent):
     await user.delete(f"/agents/{agent['id']}/messages")
 
     assert [get_field_values(action) for action in await user.list_items("/history")] == [LETTER]
+
+
+async def test_send_interrupted_by_clearing_the_thread_is_listed_as_unknown(user, socket, model, letters):
+    agent = await user.create_agent(requiresConfirmation=False)
+    letters.send_event.clear()
+    model.queue_replies(call_tool("send_letter", **LETTER))
+    await socket.send_message(agent, "Send it")
+    await wait_until(lambda: letters.sent_letters)
+
+    await user.delete(f"/agents/{agent['id']}/messages")
+    letters.send_event.set()
+
+    assert [action["status"] for action in await user.list_items("/history")] == ["unknown"]
+
+
+async def test_approved_form_of_a_job_is_listed_once(server, user, agent):
+    def create_approval(session):
+        job = Job(user_id=user.id, agent_id=UUID(agent["id"]), type="browse")
+        fields = [ApprovalField(name="site", value="https://shop.example/order")]
+        return request_job_approval(
+            session, job, "submit_form", fields, session.current_time + timedelta(days=1)
+        )
+
+    approval = await server.database.run_transaction(create_approval)
+
+    for _ in range(2):
+        await user.post(f"/approvals/{approval.id}/approve", {})
+
+    [action] = await user.list_items("/history")
+    assert (action["status"], get_field_values(action)) == (
+        "approved",
+        {"site": "https://shop.example/order"},
+    )

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import AsyncIterator, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -58,8 +59,10 @@ OMITTED_TABLES = {
 _SECRET_NAME_PATTERN = re.compile(r"^encrypted_|(^|_)(hash|key|key_ref|token|secret|provider_data)$")
 
 
-def _is_secret(name: str) -> bool:
-    return _SECRET_NAME_PATTERN.search(name) is not None
+@cache
+def _convert_name(name: str) -> str | None:
+    """Return the JSON key of a column, or None for a secret."""
+    return None if _SECRET_NAME_PATTERN.search(name) else to_camel(str(name))
 
 
 def _get_order_columns(table: Table) -> list[Column[Any]]:
@@ -102,7 +105,7 @@ async def iterate_batches(
 def convert_row(row: RowMapping | dict[str, Any]) -> dict[str, Any]:
     """Return `row` with camelCase keys and without secrets."""
     return {
-        to_camel(str(name)): convert_row(value) if name == "tool_call" and value else value
+        key: convert_row(value) if name == "tool_call" and value else value
         for name, value in row.items()
-        if not _is_secret(name)
+        if (key := _convert_name(name))
     }

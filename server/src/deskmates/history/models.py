@@ -19,7 +19,10 @@ class Action(OwnedRecord, table=True):
     """One tool call with an effect. It has the id of the call's message, and outlives it and the agent."""
 
     __tablename__ = "actions"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"), Index(None, "agent_id", "created_at", "id"))
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "agent_id", "user_id", "created_at", "id"),
+    )
 
     agent_id: UUID | None = Field(foreign_key="agents.id", ondelete="SET NULL")
     agent_name: str

@@ -355,7 +355,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_actions")),
     )
     op.create_index(
-        op.f("ix_actions_agent_id_created_at_id"), "actions", ["agent_id", "created_at", "id"], unique=False
+        op.f("ix_actions_agent_id_user_id_created_at_id"),
+        "actions",
+        ["agent_id", "user_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(op.f("ix_actions_record_id"), "actions", ["record_id"], unique=False)
     op.create_index(
