@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -61,6 +61,8 @@ export function CredentialsScreen({ integration }: IntegrationProps): ReactEleme
               {...INPUT_PROPS[kind]}
             />
           ))}
+        </ScrollContent>
+        <View style={styles.footer}>
           <FormError
             texts={{
               provider_rejected: t('errors.credentials_rejected'),
@@ -70,10 +72,13 @@ export function CredentialsScreen({ integration }: IntegrationProps): ReactEleme
             }}
           />
           <SubmitButton label={t('form.submit')} />
-        </ScrollContent>
+        </View>
       </FormikProvider>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

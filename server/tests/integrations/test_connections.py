@@ -145,6 +145,15 @@ async def test_token_form_checks_the_credentials(workspace, fakes, user, provide
     assert (await workspace.get_integration(provider))["state"] == "disconnected"
 
 
+async def test_second_number_of_a_business_account_is_refused(workspace, user):
+    assert await workspace.connect("whatsapp") == await workspace.connect("whatsapp")
+    values = FORM_VALUES["whatsapp"] | {"phone_number_id": "201"}
+
+    assert_error(
+        await user.post("/integrations/whatsapp/credentials", {"values": values}), 409, "account_in_use"
+    )
+
+
 async def test_bot_of_another_user_is_refused(workspace, other_user):
     await workspace.connect("telegram")
 
@@ -174,6 +183,15 @@ async def test_disconnect_revokes(workspace, server, provider):
 
     assert len(workspace.list_requests(*REVOCATION_REQUESTS[provider])) == 1
     assert await list_rows(server, Revocation) == await list_rows(server, Integration) == []
+
+
+async def test_grant_with_an_expired_access_token_is_still_revoked(workspace, fakes):
+    account = await workspace.connect("slack")
+    fakes.oauth.expire_access_tokens()
+
+    await workspace.disconnect(account)
+
+    assert fakes.exchanges[-1].response.body == {"ok": True, "revoked": True}
 
 
 async def test_google_grant_is_revoked_with_its_last_connection(workspace):

@@ -17,7 +17,7 @@ from deskmates.integrations.client import ProviderClient
 from deskmates.integrations.errors import CredentialsRejectedError, ReconnectRequiredError
 from deskmates.integrations.models import Integration
 from deskmates.integrations.provider import Credentials, Provider
-from deskmates.integrations.tokens import decrypt_credentials, encrypt_credentials, request_tokens
+from deskmates.integrations.tokens import decrypt_credentials, encrypt_credentials, refresh_tokens
 from deskmates.integrations.transport import HttpResponse, RequestOptions
 from deskmates.notifications.service import create_notification
 from deskmates.users.records import find_record
@@ -134,10 +134,9 @@ class Connection(ProviderClient):
     async def _refresh_tokens(self, integration: Integration) -> None:
         database, vault = self.resources.database, self.resources.vault
         credentials = decrypt_credentials(vault, integration.encrypted_credentials)
-        grant = {"grant_type": "refresh_token", "refresh_token": credentials["refresh_token"]}
         tokens: Credentials = {}
         try:
-            tokens, _ = await request_tokens(self.resources, self.provider, grant)
+            tokens = await refresh_tokens(self.resources, self.provider, credentials)
         except CredentialsRejectedError:
             await database.run_transaction(_mark_rejected, self.provider, integration)
             raise

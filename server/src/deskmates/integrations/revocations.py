@@ -13,8 +13,9 @@ from deskmates.core.signals import Signal
 from deskmates.integrations.client import ProviderClient
 from deskmates.integrations.errors import CredentialsRejectedError, ProviderRejectedError
 from deskmates.integrations.models import Integration, Revocation
+from deskmates.integrations.provider import Credentials, Provider
 from deskmates.integrations.registry import PROVIDERS
-from deskmates.integrations.tokens import decrypt_credentials
+from deskmates.integrations.tokens import decrypt_credentials, refresh_tokens
 
 REVOCATION_QUEUED = Signal("revocation_queued")
 REVOCATION_LIFETIME = timedelta(days=30)
@@ -61,13 +62,24 @@ def _delete_revocation(session: DatabaseSession, revocation_id: UUID) -> None:
     session.exec(delete(Revocation).where(col(Revocation.id) == revocation_id))
 
 
+async def _revoke_credentials(resources: Resources, provider: Provider, credentials: Credentials) -> None:
+    assert provider.revoke
+    try:
+        await provider.revoke(ProviderClient(resources, provider, credentials))
+    except (CredentialsRejectedError, ProviderRejectedError):
+        if "refresh_token" not in credentials:
+            raise
+        # An expired access token is refused although its grant is still valid.
+        tokens = await refresh_tokens(resources, provider, credentials)
+        await provider.revoke(ProviderClient(resources, provider, credentials | tokens))
+
+
 async def process_revocations(resources: Resources) -> None:
     while revocation := await resources.database.run_transaction(_claim_revocation):
         provider = PROVIDERS[revocation.provider]
-        assert provider.revoke
         try:
             credentials = decrypt_credentials(resources.vault, revocation.encrypted_credentials)
-            await provider.revoke(ProviderClient(resources, provider, credentials))
+            await _revoke_credentials(resources, provider, credentials)
         except (CredentialsRejectedError, ProviderRejectedError) as error:
             # Providers refuse to revoke a token that is already invalid.
             logger.info("revocation_refused", provider=provider.id, code=error.code)

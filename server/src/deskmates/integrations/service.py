@@ -79,14 +79,15 @@ def save_account(
     """Store a new account, or replace the credentials of one that the user connects again."""
     get_user(session, user_id)
     provider = client.provider
-    rows = session.exec(select(Integration).filter_by(provider=provider.id, account_id=account.id)).all()
-    integration = next((row for row in rows if row.user_id == user_id), None)
+    statement = select(Integration).filter_by(user_id=user_id, provider=provider.id, account_id=account.id)
+    integration = session.exec(statement).first()
     grant_key = hash_text(account.grant_id)
+    # A bot or business account has one webhook, so a second connection would cut off the first.
+    if provider.webhook and provider.webhook.register:
+        holder = session.exec(select(Integration).filter_by(grant_key=grant_key)).first()
+        if holder is not None and holder is not integration:
+            raise AccountInUseError(f"Another connection receives this provider={provider.id} webhook")
     if integration is None:
-        if rows and provider.webhook and provider.webhook.register:
-            raise AccountInUseError(
-                f"Another user receives the webhook of this provider={provider.id} account"
-            )
         integration = Integration(
             user_id=user_id,
             provider=provider.id,

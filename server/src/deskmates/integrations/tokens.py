@@ -78,3 +78,8 @@ async def request_tokens(
     expires_in = tokens.get("expires_in")
     current_timestamp = resources.clock.get_current_time().timestamp()
     return credentials | {"expires_at": current_timestamp + int(expires_in) if expires_in else None}, reply
+
+
+async def refresh_tokens(resources: Resources, provider: Provider, credentials: Credentials) -> Credentials:
+    grant = {"grant_type": "refresh_token", "refresh_token": credentials["refresh_token"]}
+    return (await request_tokens(resources, provider, grant))[0]

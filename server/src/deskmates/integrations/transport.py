@@ -52,11 +52,12 @@ class HttpResponse:
 
     @cached_property
     def json(self) -> Any:
-        """The decoded body, or an empty object if the body is not JSON."""
+        """The decoded body, or an empty object if the body is not a JSON object or array."""
         try:
-            return orjson.loads(self.body)
+            value = orjson.loads(self.body)
         except orjson.JSONDecodeError:
             return {}
+        return value if isinstance(value, dict | list) else {}
 
 
 @dataclass(frozen=True)
