@@ -27,6 +27,7 @@ from deskmates.integrations.schemas import (
     WebhookEndpoint,
 )
 from deskmates.integrations.tokens import encrypt_credentials, hash_text
+from deskmates.users.limits import check_record_limit
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
@@ -88,6 +89,7 @@ def save_account(
         if holder is not None and holder is not integration:
             raise AccountInUseError(f"Another connection receives this provider={provider.id} webhook")
     if integration is None:
+        check_record_limit(session, Integration, user_id)
         integration = Integration(
             user_id=user_id,
             provider=provider.id,
