@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -30,9 +30,16 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 }
 
 export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
-  const items = useThreadItems(agent);
+  const loadedItems = useThreadItems(agent);
   const pages = useThreadPages(agent.id);
+  // A row's day heading and author depend on the row above it. The oldest loaded row waits for the
+  // next page, or it would change height under the reader when that page arrives.
+  const items = useMemo(
+    () => (pages.hasOlderPage && loadedItems.length > 1 ? loadedItems.slice(1) : loadedItems),
+    [loadedItems, pages.hasOlderPage],
+  );
   const list = useRef<FlashListRef<ThreadItem>>(null);
+  const scrollOffset = useRef(Infinity);
   const [isFollowing, setIsFollowing] = useState(true);
 
   // Sending a message returns to the end from anywhere in the history.
@@ -42,9 +49,17 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
     if (lastQueuedKey !== null) list.current?.scrollToEnd({ animated: false });
   }, [lastQueuedKey]);
 
-  // The keyboard, a banner or a taller composer shrinks the list without changing its content.
+  // FlashList follows neither a list that shrinks, as with the keyboard, nor a row that grows
+  // within 100 ms of the last scroll, as a streaming reply does.
   function keepEndVisible(): void {
-    if (isFollowing) list.current?.scrollToEnd({ animated: false });
+    if (isFollowing) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  // Only scrolling up stops following. A large delta can move the end out of range too.
+  function updateFollowing(event: NativeScrollEvent): void {
+    if (isNearEnd(event)) setIsFollowing(true);
+    else if (event.contentOffset.y < scrollOffset.current) setIsFollowing(false);
+    scrollOffset.current = event.contentOffset.y;
   }
 
   const { id, name, icon } = agent;
@@ -69,7 +84,8 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
         renderItem={renderItem}
         drawDistance={500}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onScroll={({ nativeEvent }) => setIsFollowing(isNearEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => updateFollowing(nativeEvent)}
+        onContentSizeChange={keepEndVisible}
         onStartReached={pages.hasOlderPage ? pages.loadNextPage : undefined}
         onStartReachedThreshold={1}
         ListHeaderComponent={<OlderPageIndicator pages={pages} />}
