@@ -76,7 +76,7 @@ function ExportFooter({ estimatedBytes }: { estimatedBytes: number }): ReactElem
     case 'ready':
       return (
         <>
-          <Text variant="bodyMedium" aria-live="polite" style={styles.status}>
+          <Text variant="bodyMedium" accessibilityLiveRegion="polite" style={styles.status}>
             {t('ready', { size: formatFileSize(state.file.sizeBytes, language) })}
           </Text>
           <Button

@@ -35,7 +35,11 @@ export function UndoControl({ target, variant = 'text' }: UndoControlProps): Rea
   return (
     <View style={styles.status}>
       <Icon name="check" size={18} />
-      <Text variant="labelLarge" aria-live="polite" style={{ color: colors.onSurfaceVariant }}>
+      <Text
+        variant="labelLarge"
+        accessibilityLiveRegion="polite"
+        style={{ color: colors.onSurfaceVariant }}
+      >
         {t('undone')}
       </Text>
     </View>
