@@ -3,6 +3,7 @@ import base64
 import html
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import partial
 
 from deskmates.integrations.connection import Connection
 from deskmates.integrations.escaping import quote_words
@@ -10,6 +11,7 @@ from deskmates.integrations.provider import JsonObject
 from deskmates.integrations.providers.google import upload_media
 from deskmates.integrations.tool_types import PAGE_SIZE, ResultPage
 from deskmates.integrations.toolsets.mail import mime
+from deskmates.integrations.toolsets.mail.offloading import encode_mail, run_mime_function
 from deskmates.integrations.toolsets.mail.types import Mail, MailQuery, MailService, MailSummary, OutgoingMail
 from deskmates.integrations.transport import encode_segment
 
@@ -91,7 +93,7 @@ class GmailService(MailService):
 
     async def get_mail(self, message_id: str) -> Mail:
         item = await self.connection.get_json(_build_message_url(message_id), query={"format": "raw"})
-        return await asyncio.to_thread(_parse_raw_item, item)
+        return await run_mime_function(self.connection, partial(_parse_raw_item, item), len(item["raw"]))
 
     async def save_draft(self, mail: OutgoingMail) -> None:
         await self._upload_mail("drafts", {"message": _describe_thread(mail)}, mail)
@@ -104,7 +106,5 @@ class GmailService(MailService):
         await self.connection.post_json(f"{_build_message_url(message_id)}/trash", kind="idempotent_write")
 
     async def _upload_mail(self, path: str, metadata: JsonObject, mail: OutgoingMail) -> None:
-        connection = self.connection
-        sent_at = connection.resources.clock.get_current_time()
-        content = await asyncio.to_thread(mime.build_message, mail, connection.integration.label, sent_at)
-        await upload_media(connection, f"{UPLOAD_URL}/{path}", metadata, "message/rfc822", content)
+        content = await encode_mail(self.connection, mail)
+        await upload_media(self.connection, f"{UPLOAD_URL}/{path}", metadata, "message/rfc822", content)

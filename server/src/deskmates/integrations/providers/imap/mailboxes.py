@@ -8,7 +8,7 @@ from deskmates.core.errors import NotFoundError
 from deskmates.integrations.errors import ProviderRejectedError
 from deskmates.integrations.tool_types import PAGE_SIZE, ResultPage
 from deskmates.integrations.toolsets.mail import mime
-from deskmates.integrations.toolsets.mail.types import Mail, MailQuery, MailSummary
+from deskmates.integrations.toolsets.mail.types import MailQuery, MailSummary
 from deskmates.integrations.transport import MAX_RESPONSE_BYTES
 
 if TYPE_CHECKING:
@@ -104,12 +104,13 @@ def fetch_summary(imap: "IMAPClient", message_id: str) -> MailSummary:
     return _summarize_items(message_id, _locate_message(imap, message_id)[1])
 
 
-def fetch_mail(imap: "IMAPClient", message_id: str) -> Mail:
+def fetch_raw_mail(imap: "IMAPClient", message_id: str) -> tuple[bytes, dict[str, Any]]:
+    """Return the arguments of `mime.parse_mail`."""
     uid, items = _locate_message(imap, message_id)
     if items[b"RFC822.SIZE"] > MAX_RESPONSE_BYTES:
         raise ProviderRejectedError(f"message_id={message_id} exceeds {MAX_RESPONSE_BYTES} bytes")
     raw_message = imap.fetch([uid], ["BODY.PEEK[]"])[uid][b"BODY[]"]
-    return mime.parse_mail(raw_message, **_read_provider_fields(message_id, items))
+    return raw_message, _read_provider_fields(message_id, items)
 
 
 def append_draft(imap: "IMAPClient", content: bytes) -> None:

@@ -1,4 +1,3 @@
-import asyncio
 from dataclasses import dataclass, replace
 from functools import partial
 
@@ -9,7 +8,8 @@ from deskmates.integrations.providers.imap import mailboxes
 from deskmates.integrations.providers.imap.sessions import run_imap_operation
 from deskmates.integrations.providers.imap.smtp import submit_message
 from deskmates.integrations.tool_types import ResultPage
-from deskmates.integrations.toolsets.mail.mime import build_message
+from deskmates.integrations.toolsets.mail.mime import parse_mail
+from deskmates.integrations.toolsets.mail.offloading import encode_mail, run_mime_function
 from deskmates.integrations.toolsets.mail.types import Mail, MailQuery, MailService, MailSummary, OutgoingMail
 
 
@@ -27,15 +27,19 @@ class ImapMailService(MailService):
         )
 
     async def get_mail(self, message_id: str) -> Mail:
-        return await run_imap_operation(self.connection, lambda imap: mailboxes.fetch_mail(imap, message_id))
+        operation = partial(mailboxes.fetch_raw_mail, message_id=message_id)
+        raw_message, provider_fields = await run_imap_operation(self.connection, operation)
+        return await run_mime_function(
+            self.connection, partial(parse_mail, raw_message, **provider_fields), len(raw_message)
+        )
 
     async def save_draft(self, mail: OutgoingMail) -> None:
-        content = await self._build_content(mail)
+        content = await encode_mail(self.connection, mail)
         await run_imap_operation(self.connection, lambda imap: mailboxes.append_draft(imap, content))
 
     async def send_mail(self, mail: OutgoingMail) -> list[str]:
         # Blind recipients belong only in the envelope.
-        content = await self._build_content(replace(mail, bcc=[]))
+        content = await encode_mail(self.connection, replace(mail, bcc=[]))
         recipients = list(dict.fromkeys(mail.to + mail.cc + mail.bcc))
         warnings = await submit_message(
             self.connection, self.connection.integration.label, recipients, content
@@ -49,7 +53,3 @@ class ImapMailService(MailService):
 
     async def trash_mail(self, message_id: str) -> None:
         await run_imap_operation(self.connection, lambda imap: mailboxes.move_to_trash(imap, message_id))
-
-    async def _build_content(self, mail: OutgoingMail) -> bytes:
-        sent_at = self.connection.resources.clock.get_current_time()
-        return await asyncio.to_thread(build_message, mail, self.connection.integration.label, sent_at)
