@@ -97,6 +97,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.resources = resources
     app.state.model_client = model_access.client
     app.state.scheduler = scheduler
+    app.state.socket_server = realtime_server.socket_server
     app.state.tools = tools
     app.openapi = cache(partial(build_openapi_document, app))  # type: ignore[method-assign]
     register_error_handlers(app)

@@ -73,7 +73,7 @@ def _parse_cursor(cursor_text: str | None, user: User) -> SyncCursor:
     return cursor
 
 
-def _select_next_revisions(field_name: str, model: SyncedModel) -> Select[Any]:
+def _select_next_revisions(field_name: str, model: SyncedModel) -> Select[int, str]:
     return select(col(model.revision), literal(field_name)).where(
         col(model.user_id) == bindparam("user_id"), col(model.revision) > bindparam(field_name)
     )
