@@ -1,20 +1,37 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const HOST = '127.0.0.1';
+const FIRST_PORT = Number(process.env.E2E_FIRST_PORT ?? 16_000);
+const PORTS_PER_WORKER = 20;
 const SERVER_DIRECTORY = path.resolve('server');
 
+/**
+ * Each worker searches its own range, below the ports that the system assigns, so that nothing
+ * takes the port while the server starts or restarts.
+ */
 async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, HOST);
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
+  const firstPort = FIRST_PORT + Number(process.env.TEST_PARALLEL_INDEX ?? 0) * PORTS_PER_WORKER;
+  for (let port = firstPort; port < firstPort + PORTS_PER_WORKER; port++) {
+    if (await isPortFree(port)) return port;
+  }
+  throw new Error(`No free port among the ${PORTS_PER_WORKER} from firstPort=${firstPort}`);
+}
+
+async function isPortFree(port: number): Promise<boolean> {
+  const listener = createServer().listen(port, HOST);
+  try {
+    await once(listener, 'listening');
+  } catch {
+    return false;
+  }
   await once(listener.close(), 'close');
-  return port;
+  return true;
 }
 
 /** The server's dev entry on a free port, with a temporary data directory. */

@@ -1,7 +1,9 @@
 import asyncio
 import os
+import random
 import socket
 import sys
+from contextlib import suppress
 from pathlib import Path
 from uuid import uuid4
 
@@ -10,6 +12,8 @@ import httpx2
 from tests.support.server import ServerUnderTest
 from tests.support.waiting import wait_until
 
+FIRST_PORT = 18_000
+PORTS_PER_WORKER = 50
 PRODUCTION_COMMAND = [Path(sys.executable).with_name("deskmates")]
 
 
@@ -28,8 +32,13 @@ def build_environment(settings):
 
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    """Search this worker's range, below the ports that the system assigns while the node starts."""
+    worker_index = int(os.environ.get("PYTEST_XDIST_WORKER", "gw0").removeprefix("gw"))
+    first_port = FIRST_PORT + worker_index * PORTS_PER_WORKER
+    for port in random.sample(range(first_port, first_port + PORTS_PER_WORKER), PORTS_PER_WORKER):
+        with suppress(OSError), socket.create_server(("127.0.0.1", port)):
+            return port
+    raise RuntimeError(f"No free port among the {PORTS_PER_WORKER} from first_port={first_port}")
 
 
 class ServerNode(ServerUnderTest):
