@@ -5,6 +5,7 @@ const TRANSIENT_CODES = [
   'request_timeout',
   'rate_limited',
   'database_unavailable',
+  'storage_full',
   'invalid_session',
 ];
 
