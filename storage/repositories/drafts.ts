@@ -4,6 +4,8 @@ import type { KeyValueStorage } from '@/storage/adapters/key-value-storage';
 import { parseStoredValue } from '@/storage/serialization';
 import type { Draft } from '@/stores/draft-store';
 
+import { setItemEvictingCache } from './cache-keys';
+
 const draftSchema = z.object({ text: z.string(), attachmentIds: z.array(z.string()) });
 
 export interface DraftRepository {
@@ -20,6 +22,6 @@ export function createDraftRepository(storage: KeyValueStorage, userId: string):
     write: (agentId, draft) =>
       draft.text === '' && draft.attachmentIds.length === 0
         ? storage.removeItems([prefix + agentId])
-        : storage.setItem(prefix + agentId, JSON.stringify(draft)),
+        : setItemEvictingCache(storage, userId, prefix + agentId, JSON.stringify(draft)),
   };
 }

@@ -1,4 +1,5 @@
 import type { Account } from '@/services/account/account';
+import { createDraftRepository } from '@/storage/repositories/drafts';
 import { buildNote } from '@/tests/support/activity';
 import { buildAgent, buildMessage, buildTask } from '@/tests/support/builders';
 import { FakeServer } from '@/tests/support/fake-server';
@@ -13,6 +14,10 @@ const MESSAGES_PER_THREAD = 200;
 // Three bytes a character in UTF-8.
 const LONG_TEXT = '字'.repeat(1_000);
 
+function countBytes(values: Map<string, string>): number {
+  return [...values.values()].reduce((total, text) => total + Buffer.byteLength(text), 0);
+}
+
 class AndroidStorage extends FakeStorage {
   override async getItem(key: string): Promise<string | null> {
     if (Buffer.byteLength(this.values.get(key) ?? '') > MAX_VALUE_BYTES)
@@ -21,8 +26,7 @@ class AndroidStorage extends FakeStorage {
   }
 
   override async setItem(key: string, value: string): Promise<void> {
-    const values = [...new Map(this.values).set(key, value).values()];
-    const byteCount = values.reduce((total, text) => total + Buffer.byteLength(text), 0);
+    const byteCount = countBytes(new Map(this.values).set(key, value));
     if (byteCount > MAX_TOTAL_BYTES) throw new Error('Database or disk is full');
     await super.setItem(key, value);
   }
@@ -84,4 +88,15 @@ test('fault 29: a growing outbox evicts the cache and loses no entry', async () 
   await restartApp();
 
   expect(account.outbox.entries).toHaveLength(56);
+});
+
+test('fault 29: a draft evicts the cache when storage is full', async () => {
+  const storage = services.keyValueStorage;
+  await storage.setItem('padding', 'x'.repeat(MAX_TOTAL_BYTES - countBytes(storage.values)));
+  const repository = createDraftRepository(storage, account.userId);
+  const draft = { text: 'Unsent', attachmentIds: [] };
+
+  await repository.write(server.guide.id, draft);
+
+  expect(await repository.read(server.guide.id)).toEqual(draft);
 });
