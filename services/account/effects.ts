@@ -4,6 +4,7 @@ import {
   clearNotifications,
   startNotifications,
 } from '@/services/notifications/notification-manager';
+import { resolveOrphanedEntries } from '@/services/outbox/orphaned-entries';
 import { maintainConnection } from '@/services/realtime/connection';
 
 import type { Account } from './account';
@@ -23,6 +24,7 @@ export const SIGN_IN_EFFECTS: SignInEffect[] = [
   // Started in this order.
   followAccountLanguage,
   maintainUploads,
+  resolveOrphanedEntries,
   maintainConnection,
   reportDeviceTimezone,
   startNotifications,

@@ -23,6 +23,17 @@ async function requestEdit(
   }
 }
 
+/** Whether the record is neither synced nor waiting in the outbox to be created. */
+export function isEditedRecordMissing(account: Account, edit: RecordEdit): boolean {
+  const isCreationQueued = account.outbox.entries.some(
+    ({ kind, payload }) =>
+      kind === 'edit' && payload.recordId === edit.recordId && payload.operation === 'create',
+  );
+  return (
+    !isCreationQueued && !account.records.getState().collections[edit.collection][edit.recordId]
+  );
+}
+
 async function isRecordDeleted(account: Account, edit: RecordEdit, code: string): Promise<boolean> {
   if (code === 'record_deleted') return true;
   if (code !== 'not_found' || edit.operation === 'create') return false;
@@ -36,13 +47,7 @@ async function isRecordDeleted(account: Account, edit: RecordEdit, code: string)
       message: `recordId=${edit.recordId}: sync failed`,
     });
   }
-  const isCreationQueued = account.outbox.entries.some(
-    ({ kind, payload }) =>
-      kind === 'edit' && payload.recordId === edit.recordId && payload.operation === 'create',
-  );
-  return (
-    !isCreationQueued && !account.records.getState().collections[edit.collection][edit.recordId]
-  );
+  return isEditedRecordMissing(account, edit);
 }
 
 export const editHandler: OutboxHandler<RecordEdit> = {
