@@ -237,6 +237,15 @@ async def test_a_repeated_request_changes_the_interval_of_the_same_monitor(monit
     assert get_delay_minutes(await monitor.run_next_check("Price: $40")) == 120
 
 
+async def test_a_shorter_interval_brings_the_next_check_forward(monitor, user):
+    await monitor.run_first_check("Price: $40", interval_minutes=7 * 24 * 60)
+
+    await monitor.create_job(interval_minutes=15)
+
+    [job] = await user.list_items("/jobs")
+    assert get_delay_minutes(job) == 15
+
+
 async def test_the_number_of_monitors_is_limited(monitor, monkeypatch):
     monkeypatch.setattr(service, "MAX_MONITOR_COUNT", 1)
     await monitor.run_first_check("Price: $40")

@@ -1,6 +1,7 @@
 """Creation and listing of monitors and browse jobs."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -12,7 +13,7 @@ from deskmates.browsing.reports import summarize_text
 from deskmates.browsing.sites import get_host
 from deskmates.core.database import DatabaseSession
 from deskmates.jobs.models import Job, JobType
-from deskmates.jobs.service import enqueue_job
+from deskmates.jobs.service import enqueue_job, schedule_job
 from deskmates.users.service import get_user
 
 MAX_MONITOR_COUNT = 20
@@ -26,13 +27,21 @@ def list_unfinished_jobs(session: DatabaseSession, user_id: UUID, job_type: JobT
     return session.exec(statement.order_by(col(Job.created_at))).all()
 
 
+def _change_interval(session: DatabaseSession, job: Job, job_input: MonitorInput) -> None:
+    """Store the interval, and bring forward a check that is due more than one interval from now."""
+    job.input = job_input.model_dump()
+    latest_due_at = session.current_time + timedelta(minutes=job_input.interval_minutes)
+    if job.due_at is not None and job.due_at > latest_due_at:
+        schedule_job(session, job, latest_due_at)
+
+
 def create_monitor(session: DatabaseSession, user_id: UUID, agent_id: UUID, job_input: MonitorInput) -> Job:
     """Queue the first check. A repeated request only changes the interval of the existing monitor."""
     jobs = list_unfinished_jobs(session, user_id, "monitor")
     identity = (agent_id, job_input.url, job_input.condition)
     for job in jobs:
         if (job.agent_id, job.input["url"], job.input["condition"]) == identity:
-            job.input = job_input.model_dump()
+            _change_interval(session, job, job_input)
             return job
     if len(jobs) >= MAX_MONITOR_COUNT:
         raise MonitorLimitError(f"The user has MAX_MONITOR_COUNT={MAX_MONITOR_COUNT} monitors; stop one")
