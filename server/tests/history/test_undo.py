@@ -1,7 +1,9 @@
 import asyncio
+from dataclasses import replace
 
 import pytest
 
+from deskmates.users.limits import RECORD_LIMITS
 from tests.support.assertions import assert_error
 
 ROUTINE = {"title": "Pulse", "prompt": "Report", "rrule": "FREQ=DAILY", "starts_at": "2027-01-09T08:00"}
@@ -161,3 +163,12 @@ async def test_other_user_gets_404(other_user, records, method, suffix):
     response = await other_user.request(method, f"/history/{records.creation['id']}{suffix}")
 
     assert_error(response, 404, "not_found")
+
+
+@pytest.mark.parametrize("records", ["memories"], indirect=True)
+async def test_undoing_a_deletion_cannot_exceed_the_memory_limit(user, records, monkeypatch):
+    monkeypatch.setitem(RECORD_LIMITS, "memories", replace(RECORD_LIMITS["memories"], max_count=1))
+    deletion = await records.delete_record()
+    await user.create_record("/memories", text="Another fact")
+
+    assert_error(await user.post(f"/history/{deletion['id']}/undo"), 403, "memory_limit_reached")

@@ -1,10 +1,11 @@
+from dataclasses import replace
 from uuid import UUID
 
 import pytest
 
 from deskmates.llm.tokens import estimate_text_tokens
-from deskmates.memories import service
 from deskmates.memories.context import HEADING
+from deskmates.users.limits import RECORD_LIMITS
 from dev.model_server import call_tool
 from dev.thread_seeding import seed_thread
 from tests.support.assertions import assert_error
@@ -144,7 +145,7 @@ async def test_fact_from_an_attached_file_waits_for_approval(user, agent, socket
 
 
 async def test_memory_past_the_limit_is_refused(user, memory, monkeypatch):
-    monkeypatch.setattr(service, "MAX_MEMORY_COUNT", 1)
+    monkeypatch.setitem(RECORD_LIMITS, "memories", replace(RECORD_LIMITS["memories"], max_count=1))
 
     assert_error(await user.post("/memories", {"text": "More"}), 403, "memory_limit_reached")
 

@@ -29,6 +29,7 @@ RECORD_LIMITS = {
     "agents": RecordLimit(500, "archived_agent_limit_reached"),
     "attachments": RecordLimit(20_000, "file_limit_reached"),
     "integrations": RecordLimit(100, "integration_limit_reached"),
+    "memories": RecordLimit(500, "memory_limit_reached"),
     "messages": RecordLimit(2_000_000, "message_limit_reached"),
     "notes": RecordLimit(20_000, "note_limit_reached"),
     "reminders": RecordLimit(50_000, "reminder_limit_reached"),
