@@ -22,6 +22,7 @@ from deskmates.browsing.sites import check_url, parse_allowed_url, resolve_site
 from deskmates.core.processes import ProcessError, ProcessLimits
 from deskmates.core.resources import Resources
 from deskmates.core.settings import Settings
+from deskmates.core.text import remove_nul_characters
 
 REQUEST_HEADERS = {"User-Agent": "Mozilla/5.0 (compatible; Deskmates)", "Accept": "text/html,*/*;q=0.8"}
 HTML_CONTENT_TYPES = ("text/html", "application/xhtml+xml")
@@ -103,8 +104,7 @@ class PageFetcher:
             html = text if response.charset else body
             parse_html = partial(parse_page, str(response.url), html, include_links=include_links)
             return await self._run_parser(parse_html, tag_count=body.count(b"<"))
-        # PostgreSQL cannot store NUL.
-        return PageContent(url=str(response.url), text=text.replace("\x00", ""))
+        return PageContent(url=str(response.url), text=remove_nul_characters(text))
 
     async def _run_parser(self, parse_html: Callable[[], PageContent], *, tag_count: int) -> PageContent:
         """Parsing time is quadratic in the nesting depth, and only a process can be stopped."""

@@ -8,6 +8,7 @@ from deskmates.browsing.cards import BrowsingFailureCard
 from deskmates.browsing.sites import get_host
 from deskmates.core.database import DatabaseSession
 from deskmates.core.localization import LocalizedText
+from deskmates.core.text import truncate_with_ellipsis
 from deskmates.jobs.models import Job
 from deskmates.messages.service import append_message
 from deskmates.notifications.service import create_notification
@@ -19,8 +20,7 @@ MAX_SUMMARY_LENGTH = 200
 
 
 def summarize_text(text: str) -> str:
-    line = " ".join(text.replace("**", "").split())
-    return line if len(line) <= MAX_SUMMARY_LENGTH else line[: MAX_SUMMARY_LENGTH - 1] + "…"
+    return truncate_with_ellipsis(" ".join(text.replace("**", "").split()), MAX_SUMMARY_LENGTH)
 
 
 def format_job_text(session: DatabaseSession, job: Job, text: LocalizedText, **values: object) -> str:

@@ -53,6 +53,14 @@ def build_page(rows: Sequence[ItemT], limit: int, encode_cursor: Callable[[ItemT
     return RecordPage(rows[:limit], encode_cursor(rows[limit - 1]) if len(rows) > limit else None)
 
 
+def parse_integer_cursor(cursor: str, max_value: int) -> int:
+    """Return the decimal `cursor`, or raise `InvalidCursorError` unless it is from 0 to `max_value`."""
+    # `int` raises `ValueError` for a text of thousands of digits.
+    if not cursor.isdecimal() or len(cursor) > len(str(max_value)) or int(cursor) > max_value:
+        raise InvalidCursorError(cursor)
+    return int(cursor)
+
+
 def _encode_cursor(record: OwnedRecord) -> str:
     return f"{record.created_at.strftime(_CURSOR_TIME_FORMAT)}_{record.id.hex}"
 

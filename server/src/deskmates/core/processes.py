@@ -16,6 +16,7 @@ from typing import ParamSpec, TypeVar
 
 import structlog
 
+from deskmates.core.environment import select_environment_variables
 from deskmates.core.errors import DeskmatesError
 from deskmates.core.worker import RESULT_FILE_NAME, ResourceLimitError, WorkerError
 
@@ -23,7 +24,6 @@ Parameters = ParamSpec("Parameters")
 ResultT = TypeVar("ResultT")
 
 WORKER_COMMAND = (sys.executable, "-P", "-c", "from deskmates.core.worker import run_request; run_request()")
-# The server's other variables hold secrets.
 INHERITED_VARIABLE_NAMES = ("PATH", "PYTHONPATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX", "FONTCONFIG_PATH")
 # Native libraries abort when an allocation fails.
 LIMIT_SIGNALS = (signal.SIGABRT, signal.SIGKILL, signal.SIGXCPU, signal.SIGXFSZ)
@@ -49,7 +49,7 @@ class ProcessError(DeskmatesError):
 
 
 async def _run_worker(request: bytes, limits: ProcessLimits, working_directory: str) -> bytes:
-    environment = {name: os.environ[name] for name in INHERITED_VARIABLE_NAMES if name in os.environ}
+    environment = select_environment_variables(INHERITED_VARIABLE_NAMES)
     process = await asyncio.create_subprocess_exec(
         *WORKER_COMMAND,
         str(limits.timeout_seconds),

@@ -3,9 +3,13 @@
 A signal only makes work prompt. Its cause is a stored row, which a periodic task finds if the signal is lost.
 """
 
+import asyncio
 from collections import defaultdict
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
+
+POLL_INTERVAL_SECONDS = 1
 
 SignalListener = Callable[[str], None]
 
@@ -38,3 +42,21 @@ class SignalBus:
     def send_signal(self, signal: Signal, key: str) -> None:
         for listener in tuple(self._listeners[signal]):
             listener(key)
+
+    async def wait_until(self, signal: Signal, key: object, is_met: Callable[[], Awaitable[bool]]) -> None:
+        """Poll `is_met` until it returns True. `signal` with `key` starts the next poll at once."""
+        wake_event = asyncio.Event()
+
+        def handle_signal(received_key: str) -> None:
+            if received_key == str(key):
+                wake_event.set()
+
+        self.add_listener(signal, handle_signal)
+        try:
+            while not await is_met():
+                with suppress(TimeoutError):
+                    async with asyncio.timeout(POLL_INTERVAL_SECONDS):
+                        await wake_event.wait()
+                wake_event.clear()
+        finally:
+            self.remove_listener(signal, handle_signal)

@@ -3,12 +3,11 @@
 from sqlmodel import select
 
 from deskmates.core.database import DatabaseSession
-from deskmates.core.localization import LocalizedText
 from deskmates.handoffs.errors import HandoffFailedError, HandoffNotApprovedError
 from deskmates.handoffs.models import Handoff
 from deskmates.handoffs.waiting import convert_to_async
 from deskmates.jobs.models import Job
-from deskmates.jobs.service import cancel_job, complete_job, fail_job, save_job
+from deskmates.jobs.service import AWAITING_APPROVAL_SUMMARY, cancel_job, complete_job, fail_job, save_job
 from deskmates.messages.service import PREVIEW_LENGTH
 from deskmates.turns.approvals import ApprovalClosed
 from deskmates.turns.continuations import list_pending_approvals, list_request_turns
@@ -16,10 +15,6 @@ from deskmates.turns.lifecycle import TurnEnded
 from deskmates.turns.models import Turn
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user
-
-APPROVAL_SUMMARY = LocalizedText(
-    en="Waiting for your approval", es="Esperando tu aprobación", zh="等待你批准"
-)
 
 
 def _find_job_to_end(session: DatabaseSession, turn: Turn) -> Job | None:
@@ -35,7 +30,7 @@ def _find_job_to_end(session: DatabaseSession, turn: Turn) -> Job | None:
         if list_pending_approvals(session, root_turn_id):
             # A decision can take days, so the asking turn stops waiting now.
             convert_to_async(session, handoff)
-            job.summary = APPROVAL_SUMMARY.format(get_user(session, job.user_id).language)
+            job.summary = AWAITING_APPROVAL_SUMMARY.format(get_user(session, job.user_id).language)
             save_job(session, job)
             return None
         if any(item.state in ("queued", "running") for item in list_request_turns(session, root_turn_id)):

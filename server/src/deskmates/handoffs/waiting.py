@@ -1,8 +1,5 @@
 """The asking turn's wait for a sync handoff. It carries no data, so interrupting it loses none."""
 
-import asyncio
-from contextlib import suppress
-
 from sqlmodel import select
 
 from deskmates.core.database import DatabaseSession
@@ -11,8 +8,6 @@ from deskmates.core.signals import Signal
 from deskmates.handoffs.models import Handoff
 from deskmates.tools.types import TurnContext
 from deskmates.users.service import get_user
-
-POLL_INTERVAL_SECONDS = 1
 
 # The key is `Handoff.message_id`.
 HANDOFF_WAIT_ENDED = Signal("handoff_wait_ended")
@@ -35,9 +30,9 @@ def _find_handoff(session: DatabaseSession, context: TurnContext) -> Handoff | N
     return session.exec(select(Handoff).where(Handoff.message_id == context.message_id)).first()
 
 
-def _is_awaited(session: DatabaseSession, context: TurnContext) -> bool:
+def _has_wait_ended(session: DatabaseSession, context: TurnContext) -> bool:
     handoff = _find_handoff(session, context)
-    return handoff is not None and handoff.is_awaited(session.current_time)
+    return handoff is None or not handoff.is_awaited(session.current_time)
 
 
 def _convert_unless_delivered(session: DatabaseSession, context: TurnContext) -> None:
@@ -47,18 +42,7 @@ def _convert_unless_delivered(session: DatabaseSession, context: TurnContext) ->
 
 async def wait_for_result(resources: Resources, context: TurnContext) -> None:
     """Return once the result is stored in the call's message, or the handoff is async."""
-    wake_event = asyncio.Event()
-
-    def handle_signal(message_id: str) -> None:
-        if message_id == str(context.message_id):
-            wake_event.set()
-
-    resources.signals.add_listener(HANDOFF_WAIT_ENDED, handle_signal)
-    try:
-        while await resources.database.run_query(_is_awaited, context):
-            with suppress(TimeoutError):
-                async with asyncio.timeout(POLL_INTERVAL_SECONDS):
-                    await wake_event.wait()
-    finally:
-        resources.signals.remove_listener(HANDOFF_WAIT_ENDED, handle_signal)
+    await resources.signals.wait_until(
+        HANDOFF_WAIT_ENDED, context.message_id, lambda: resources.database.run_query(_has_wait_ended, context)
+    )
     await resources.database.run_transaction(_convert_unless_delivered, context)

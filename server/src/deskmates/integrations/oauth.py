@@ -14,6 +14,7 @@ from sqlmodel import col, delete, select
 
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import InvalidInputError
+from deskmates.core.hashing import hash_text
 from deskmates.core.resources import Resources
 from deskmates.core.vault import Vault
 from deskmates.integrations.client import ProviderClient
@@ -23,7 +24,7 @@ from deskmates.integrations.provider import OAuth, Provider
 from deskmates.integrations.registry import PROVIDERS
 from deskmates.integrations.schemas import AuthorizationResponse
 from deskmates.integrations.service import save_account
-from deskmates.integrations.tokens import hash_text, request_tokens
+from deskmates.integrations.tokens import request_tokens
 from deskmates.integrations.transport import resolve_url
 from deskmates.users.service import get_user
 

@@ -2,10 +2,11 @@
 
 from collections.abc import Awaitable, Callable, Sequence
 
-from deskmates.core.pagination import InvalidCursorError
+from deskmates.core.pagination import parse_integer_cursor
 from deskmates.integrations.tool_types import PAGE_SIZE, ItemT, ResultPage
 
 MAX_PAGE_COUNT = 50
+MAX_CURSOR_VALUE = 9_999_999_999
 TEXT_PAGE_LENGTH = 12_000
 
 
@@ -25,9 +26,7 @@ async def collect_pages(
 
 
 def parse_numeric_cursor(cursor: str, default: int = 0) -> int:
-    if cursor and not (cursor.isdecimal() and len(cursor) <= 10):
-        raise InvalidCursorError(cursor)
-    return int(cursor or default)
+    return parse_integer_cursor(cursor, MAX_CURSOR_VALUE) if cursor else default
 
 
 def slice_items(items: Sequence[ItemT], cursor: str) -> ResultPage[ItemT]:
@@ -35,10 +34,6 @@ def slice_items(items: Sequence[ItemT], cursor: str) -> ResultPage[ItemT]:
     start_index = parse_numeric_cursor(cursor)
     end_index = start_index + PAGE_SIZE
     return ResultPage(list(items[start_index:end_index]), str(end_index) if end_index < len(items) else None)
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else f"{text[:max_length]}…"
 
 
 def slice_text(text: str, cursor: str) -> dict[str, str | None]:

@@ -10,6 +10,7 @@ from sqlmodel import col, select
 from deskmates.agents.service import get_active_agent
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError, InvalidInputError, InvalidStateError, NotFoundError
+from deskmates.core.hashing import hash_text
 from deskmates.core.resources import Resources
 from deskmates.core.settings import Settings
 from deskmates.core.vault import Vault
@@ -26,7 +27,7 @@ from deskmates.integrations.schemas import (
     IntegrationState,
     WebhookEndpoint,
 )
-from deskmates.integrations.tokens import encrypt_credentials, hash_text
+from deskmates.integrations.tokens import encrypt_credentials
 from deskmates.users.limits import check_record_limit
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user

@@ -1,10 +1,8 @@
-"""Constant-time checks of webhook secrets."""
+"""Verification of webhook signatures."""
 
 import hmac
 
-
-def is_secret_equal(received: str | None, expected: str) -> bool:
-    return hmac.compare_digest((received or "").encode(), expected.encode())
+from deskmates.core.hashing import is_secret_equal
 
 
 def is_signature_valid(signature: str | None, secret: str, message: bytes, prefix: str = "sha256=") -> bool:

@@ -1,7 +1,5 @@
 """The OAuth token endpoint and the stored form of credentials."""
 
-import hashlib
-
 import orjson
 
 from deskmates.core.resources import Resources
@@ -25,10 +23,6 @@ INVALID_GRANT_CODES = (
     "invalid_refresh_token",
     "invalid_code",
 )
-
-
-def hash_text(text: str) -> str:
-    return hashlib.sha256(text.encode()).hexdigest()
 
 
 def encrypt_credentials(vault: Vault, credentials: Credentials) -> str:

@@ -12,14 +12,15 @@ from sqlmodel import col, delete, func, select
 from deskmates.agents.models import Agent
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError, InvalidInputError, NotFoundError
+from deskmates.core.hashing import hash_text
 from deskmates.core.localization import LocalizedText
 from deskmates.core.resources import Resources, ResourcesDependency
+from deskmates.core.text import remove_nul_characters, truncate_with_ellipsis
 from deskmates.integrations.models import Integration, WebhookEvent
-from deskmates.integrations.paging import truncate_text
 from deskmates.integrations.provider import InboundEvent, JsonObject, Webhook, WebhookDelivery, read_setting
 from deskmates.integrations.registry import PROVIDERS
 from deskmates.integrations.schemas import WebhookEventCard
-from deskmates.integrations.tokens import decrypt_credentials, hash_text
+from deskmates.integrations.tokens import decrypt_credentials
 from deskmates.messages.service import append_message
 from deskmates.notifications.service import create_notification
 from deskmates.users.records import find_record
@@ -54,7 +55,7 @@ def _post_update(session: DatabaseSession, integration: Integration, event: Webh
         return
     language = get_user(session, integration.user_id).language
     heading = UPDATE_TEXT.format(language, name=PROVIDERS[integration.provider].name)
-    text = truncate_text(event.text, MAX_UPDATE_TEXT_LENGTH)
+    text = truncate_with_ellipsis(event.text, MAX_UPDATE_TEXT_LENGTH)
     append_message(
         session,
         agent,
@@ -73,9 +74,9 @@ def _store_event(session: DatabaseSession, integration: Integration, event: Inbo
     identity: JsonObject = {"integration_id": integration.id, "event_key": hash_text(event.key)}
     if session.exec(select(WebhookEvent.id).filter_by(**identity)).first():
         return
-    # PostgreSQL cannot store NUL.
-    texts = {
-        name: getattr(event, name).replace("\x00", "") for name in ("chat_id", "chat_name", "sender", "text")
+    texts: JsonObject = {
+        name: remove_nul_characters(getattr(event, name))
+        for name in ("chat_id", "chat_name", "sender", "text")
     }
     row = WebhookEvent(
         user_id=integration.user_id,

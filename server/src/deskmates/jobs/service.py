@@ -9,6 +9,7 @@ from sqlmodel import col, select
 from deskmates.agents.service import AgentDeleting
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
+from deskmates.core.localization import LocalizedText
 from deskmates.core.metrics import ENDED_JOBS
 from deskmates.core.signals import Signal
 from deskmates.jobs.models import Job, JobState, JobType
@@ -18,6 +19,10 @@ from deskmates.users.records import get_record, save_record
 JOB_QUEUED = Signal("job_queued")
 JOB_CANCELLED = Signal("job_cancelled")
 JOB_ENDED = Signal("job_ended")
+
+AWAITING_APPROVAL_SUMMARY = LocalizedText(
+    en="Waiting for your approval", es="Esperando tu aprobación", zh="等待你的批准"
+)
 
 
 @dataclass(frozen=True)

@@ -9,6 +9,7 @@ from dataclasses import replace
 import aiohttp
 
 from deskmates.core.settings import ModelProvider
+from deskmates.core.text import remove_nul_characters
 from deskmates.llm.anthropic_messages.client import stream_message
 from deskmates.llm.chat_completions.client import stream_chat_completion
 from deskmates.llm.errors import PERSONAL_KEY_ERROR_TYPES, ModelError, ModelTimeoutError, TransientModelError
@@ -60,11 +61,6 @@ async def _convert_personal_key_errors(config: ModelConfig) -> AsyncIterator[Non
         raise
 
 
-def _remove_nul_characters(text: str) -> str:
-    """PostgreSQL cannot store them in a text column."""
-    return text.replace("\x00", "")
-
-
 async def _stream_with_retries(
     transport: ModelTransport, request: ModelRequest, on_text: TextListener
 ) -> ModelReply:
@@ -75,7 +71,7 @@ async def _stream_with_retries(
     def forward_text(text: str) -> None:
         nonlocal has_streamed_text
         has_streamed_text = True
-        on_text(_remove_nul_characters(text))
+        on_text(remove_nul_characters(text))
 
     for backoff_seconds in RETRY_DELAYS_SECONDS:
         try:
@@ -104,7 +100,7 @@ class MultiProviderClient:
             reply = await _stream_with_retries(transport, adapt_request(request, fingerprint), on_text)
         usage = reply.usage if reply.usage.total_tokens else estimate_usage(request, reply)
         return tag_provider_data(
-            replace(reply, text=_remove_nul_characters(reply.text), usage=usage), fingerprint
+            replace(reply, text=remove_nul_characters(reply.text), usage=usage), fingerprint
         )
 
     async def list_models(self, config: ModelConfig) -> list[ModelDescription]:

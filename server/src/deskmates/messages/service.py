@@ -8,8 +8,9 @@ from sqlmodel import col, func, select
 from deskmates.agents.models import Agent
 from deskmates.core.batch_deletion import delete_batch
 from deskmates.core.database import DatabaseSession
-from deskmates.core.pagination import InvalidCursorError, PageRequest, RecordPage, build_page
+from deskmates.core.pagination import PageRequest, RecordPage, build_page, parse_integer_cursor
 from deskmates.core.schemas import MAX_INTEGER
+from deskmates.core.text import remove_nul_characters
 from deskmates.messages.models import Message, MessageRole
 from deskmates.tools.cards import Card
 from deskmates.users.records import get_record, save_record
@@ -27,11 +28,6 @@ class ThreadClearing:
 
 def serialize_cards(cards: Sequence[Card]) -> list[dict[str, Any]]:
     return [card.model_dump(mode="json") for card in cards]
-
-
-def remove_nul_characters(text: str) -> str:
-    """A model, page or mail can produce NUL, which PostgreSQL cannot store."""
-    return text.replace("\x00", "")
 
 
 def allocate_sequence(agent: Agent) -> int:
@@ -95,9 +91,7 @@ def list_messages(
         Message.agent_id == agent_id, Message.sequence > agent.cleared_through_sequence
     )
     if page.cursor:
-        if not page.cursor.isdecimal() or int(page.cursor) > MAX_INTEGER:
-            raise InvalidCursorError(page.cursor)
-        statement = statement.where(Message.sequence < int(page.cursor))
+        statement = statement.where(Message.sequence < parse_integer_cursor(page.cursor, MAX_INTEGER))
     rows = session.exec(statement.order_by(col(Message.sequence).desc()).limit(page.limit + 1)).all()
     return build_page(rows, page.limit, lambda message: str(message.sequence))
 

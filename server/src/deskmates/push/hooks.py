@@ -1,18 +1,16 @@
 """Notifications for replies and jobs. Routines, handoffs, monitors and webhooks raise their own."""
 
-import re
-
 from deskmates.agents.models import Agent
 from deskmates.core.database import DatabaseSession
 from deskmates.core.localization import LocalizedText
 from deskmates.jobs.service import JobEnded
 from deskmates.notifications.service import create_notification
 from deskmates.push.devices import has_device
+from deskmates.push.excerpts import create_excerpt
 from deskmates.turns.lifecycle import TurnEnded
 from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
-EXCERPT_LENGTH = 300
 # A document job is left out, since a tool or a request always waits for it.
 NOTIFIED_JOB_TYPES = ("browse", "image")
 
@@ -27,14 +25,6 @@ JOB_TEXTS = {
         en="Couldn’t finish: {title}", es="No se pudo terminar: {title}", zh="未能完成：{title}"
     ),
 }
-
-
-def create_excerpt(markdown: str) -> str:
-    """Reduce the start of a reply to plain text."""
-    text = re.sub(r"!?\[([^\]]*)\]\([^)]*\)", r"\1", markdown[: 4 * EXCERPT_LENGTH])
-    text = re.sub(r"\*\*|~~|`+|^ *(?:#+|>) ", "", text, flags=re.MULTILINE)
-    text = re.sub(r"\s*\n\s*", "\n", re.sub(r"^ *[-*+] ", "• ", text, flags=re.MULTILINE)).strip()
-    return text if len(text) <= EXCERPT_LENGTH else f"{text[: EXCERPT_LENGTH - 1]}…"
 
 
 def notify_turn_end(session: DatabaseSession, change: TurnEnded) -> None:

@@ -26,7 +26,6 @@ DigestSections = dict[str, list[dict[str, Any]]]
 
 def build_digest(session: DatabaseSession, routine: Routine, calendar: DigestSections) -> DigestSections:
     """Return the sections that have entries, each with its `MAX_SECTION_LENGTH` most urgent ones."""
-    now = session.current_time
 
     def list_rows(
         model: type[OwnedT], order: ColumnElement[Any], *conditions: ColumnElement[bool]
@@ -42,12 +41,12 @@ def build_digest(session: DatabaseSession, routine: Routine, calendar: DigestSec
         Reminder,
         col(Reminder.fire_at).asc(),
         col(Reminder.state).in_(UPCOMING_STATES),
-        col(Reminder.fire_at) <= now + LOOKAHEAD,
+        col(Reminder.fire_at) <= session.current_time + LOOKAHEAD,
     )
     jobs = list_rows(
         Job,
         col(Job.updated_at).desc(),
-        or_(col(Job.ended_at).is_(None), col(Job.ended_at) > now - JOB_LOOKBACK),
+        or_(col(Job.ended_at).is_(None), col(Job.ended_at) > session.current_time - JOB_LOOKBACK),
     )
     approvals = list_rows(Approval, col(Approval.expires_at).asc(), col(Approval.state) == "pending")
     sections: DigestSections = {

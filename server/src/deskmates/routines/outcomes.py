@@ -9,7 +9,7 @@ from deskmates.core.localization import LocalizedText
 from deskmates.core.timezones import convert_to_instant
 from deskmates.messages.service import append_message, mark_thread_read
 from deskmates.notifications.service import create_notification
-from deskmates.push.hooks import create_excerpt
+from deskmates.push.excerpts import create_excerpt
 from deskmates.routines.models import Routine
 from deskmates.routines.runs import NOTHING_TO_REPORT_TEXT
 from deskmates.routines.schemas import RoutineCard

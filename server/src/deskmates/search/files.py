@@ -10,8 +10,8 @@ from deskmates.attachments.models import Attachment
 from deskmates.attachments.service import AttachmentCreated
 from deskmates.core.database import Database, DatabaseSession
 from deskmates.core.errors import DeskmatesError
+from deskmates.core.text import remove_nul_characters
 from deskmates.documents.extractor import TextExtractor
-from deskmates.messages.service import remove_nul_characters
 from deskmates.search.models import SearchFile
 from deskmates.users.records import get_record
 from deskmates.users.service import allocate_revision

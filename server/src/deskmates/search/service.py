@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import col
 
 from deskmates.core.database import Database, DatabaseSession
-from deskmates.core.pagination import InvalidCursorError, RecordPage, build_page
+from deskmates.core.pagination import RecordPage, build_page, parse_integer_cursor
 from deskmates.search.excerpts import ExcerptBuilder
 from deskmates.search.full_text import MAX_DOCUMENT_ID, find_documents
 from deskmates.search.indexing import find_partition, update_user_index
@@ -17,14 +17,6 @@ from deskmates.search.terms import parse_query
 EXCERPT_LENGTH = 140
 
 _MARKDOWN_MARKER_PATTERN = re.compile(r"\*\*|`+|^#+ ", re.MULTILINE)
-
-
-def _parse_cursor(cursor: str | None) -> int:
-    if not cursor:
-        return MAX_DOCUMENT_ID
-    if not cursor.isdecimal() or int(cursor) > MAX_DOCUMENT_ID:
-        raise InvalidCursorError(cursor)
-    return int(cursor)
 
 
 def _load_rows(session: DatabaseSession, keys: Sequence[tuple[SearchKind, UUID]]) -> list[SourceRow]:
@@ -45,7 +37,8 @@ def _build_result(row: SourceRow, builder: ExcerptBuilder) -> SearchResult:
 def _query_index(
     session: DatabaseSession, user_id: UUID, request: SearchRequest, excerpt_length: int
 ) -> RecordPage[SearchResult]:
-    before_id, terms = _parse_cursor(request.cursor), parse_query(request.query)
+    before_id = parse_integer_cursor(request.cursor, MAX_DOCUMENT_ID) if request.cursor else MAX_DOCUMENT_ID
+    terms = parse_query(request.query)
     partition = find_partition(session, user_id)
     if partition is None or not terms:
         return RecordPage([], None)

@@ -12,10 +12,11 @@ from sqlmodel import col, select
 from deskmates.agents.models import Agent
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
+from deskmates.core.text import remove_nul_characters
 from deskmates.llm.types import ToolCall
 from deskmates.messages.models import Message, MessageRole, StoredToolCall, ToolCallStatus
 from deskmates.messages.schemas import MessagePublic
-from deskmates.messages.service import append_message, remove_nul_characters, serialize_cards
+from deskmates.messages.service import append_message, serialize_cards
 from deskmates.tools.errors import OutcomeUnknownError, ToolError
 from deskmates.tools.types import ToolResult
 from deskmates.turns.models import Approval, Turn

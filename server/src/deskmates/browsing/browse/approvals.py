@@ -1,7 +1,5 @@
 """The wait of a running browse job for the user's decision on a submission."""
 
-import asyncio
-from contextlib import suppress
 from datetime import datetime
 from uuid import UUID
 
@@ -10,10 +8,9 @@ from deskmates.browsing.browser.submissions import Submission
 from deskmates.browsing.errors import BrowseTimeLimitError
 from deskmates.browsing.reports import format_job_text
 from deskmates.core.database import DatabaseSession
-from deskmates.core.localization import LocalizedText
 from deskmates.core.signals import SignalBus
 from deskmates.jobs.models import Job
-from deskmates.jobs.service import save_job
+from deskmates.jobs.service import AWAITING_APPROVAL_SUMMARY, save_job
 from deskmates.tools.types import ApprovalField
 from deskmates.turns.approvals import APPROVAL_DECIDED, request_job_approval
 from deskmates.turns.models import Approval
@@ -21,11 +18,6 @@ from deskmates.users.attempts import Attempt
 from deskmates.users.records import find_record
 
 SUBMIT_TOOL_NAME = "submit_form"
-POLL_INTERVAL_SECONDS = 2
-
-WAITING_SUMMARY = LocalizedText(
-    en="Waiting for your approval", es="Esperando tu aprobación", zh="等待你的批准"
-)
 
 
 def _create_approval(
@@ -34,7 +26,7 @@ def _create_approval(
     fields = [ApprovalField(name="site", value=submission.url)]
     if submission.fields:
         fields.append(ApprovalField(name="form_values", value=submission.format_fields()))
-    job.summary = format_job_text(session, job, WAITING_SUMMARY)
+    job.summary = format_job_text(session, job, AWAITING_APPROVAL_SUMMARY)
     job.result = BrowseProgress(steps=get_progress(job).steps, is_awaiting_approval=True).model_dump()
     save_job(session, job)
     return request_job_approval(session, job, SUBMIT_TOOL_NAME, fields, expires_at).id
@@ -57,19 +49,12 @@ async def request_submission_approval(
 ) -> bool:
     """Return the user's decision. The step is committed before the request is released."""
     approval_id = await attempt.run_transaction(_create_approval, submission, expires_at)
-    decision_event = asyncio.Event()
 
-    def handle_decision(key: str) -> None:
-        if key == str(approval_id):
-            decision_event.set()
+    async def is_decided() -> bool:
+        return await attempt.run_query(_get_decision, approval_id) is not None
 
-    signals.add_listener(APPROVAL_DECIDED, handle_decision)
-    try:
-        while (is_approved := await attempt.run_query(_get_decision, approval_id)) is None:
-            with suppress(TimeoutError):
-                await asyncio.wait_for(decision_event.wait(), POLL_INTERVAL_SECONDS)
-    finally:
-        signals.remove_listener(APPROVAL_DECIDED, handle_decision)
+    await signals.wait_until(APPROVAL_DECIDED, approval_id, is_decided)
+    is_approved = await attempt.run_query(_get_decision, approval_id) is True
     step = BrowseStep(action="submit", target=submission.url, has_failed=not is_approved)
     await attempt.run_transaction(record_step, step)
     return is_approved

@@ -13,6 +13,7 @@ import structlog
 from deskmates.browsing.browser.proxy import AllowlistProxy
 from deskmates.browsing.errors import BrowserSandboxError, BrowserUnavailableError
 from deskmates.core.background import defer_cancellation
+from deskmates.core.environment import select_environment_variables
 from deskmates.core.settings import Settings
 
 if TYPE_CHECKING:
@@ -21,8 +22,7 @@ if TYPE_CHECKING:
 logger = structlog.get_logger()
 
 EXECUTABLE_NAMES = ("chromium", "chromium-browser", "google-chrome")
-# The server's other variables hold secrets.
-INHERITED_VARIABLES = ("HOME", "LANG", "PATH", "TMPDIR")
+INHERITED_VARIABLE_NAMES = ("HOME", "LANG", "PATH", "TMPDIR")
 LAUNCH_ARGUMENTS = (
     # UDP does not pass through the proxy. The WebRTC switch has one name in each Chromium build.
     "--disable-quic",
@@ -69,7 +69,7 @@ async def _launch_browser(
             executable_path=_find_executable(settings),
             args=LAUNCH_ARGUMENTS,
             chromium_sandbox=settings.browser_sandbox_enabled,
-            env={name: os.environ[name] for name in INHERITED_VARIABLES if name in os.environ},
+            env=dict(select_environment_variables(INHERITED_VARIABLE_NAMES)),
             # By default Chromium connects to loopback and link-local hosts directly.
             proxy={"server": await proxy.start(), "bypass": "<-loopback>"},
         )

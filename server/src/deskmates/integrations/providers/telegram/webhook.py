@@ -1,10 +1,10 @@
 from datetime import UTC, datetime
 
+from deskmates.core.hashing import is_secret_equal
 from deskmates.integrations.connection import Connection
 from deskmates.integrations.provider import InboundEvent, JsonObject, Webhook, WebhookDelivery
 from deskmates.integrations.providers.telegram.service import call_method
 from deskmates.integrations.schemas import WebhookEndpoint
-from deskmates.integrations.signatures import is_secret_equal
 
 UPDATE_TYPES = ["message", "channel_post"]
 MEDIA_TYPES = ("photo", "document", "video", "voice", "audio", "sticker", "location", "contact", "poll")

@@ -2,9 +2,10 @@ from datetime import datetime
 
 from pydantic import Field
 
+from deskmates.core.text import truncate_with_ellipsis
 from deskmates.core.timezones import LocalDateTime, convert_to_instant, format_local_time
 from deskmates.integrations.escaping import disable_mentions
-from deskmates.integrations.paging import slice_items, truncate_text
+from deskmates.integrations.paging import slice_items
 from deskmates.integrations.provider import JsonObject
 from deskmates.integrations.tool_types import (
     AccountArguments,
@@ -95,7 +96,7 @@ async def list_cards(call: ProviderCall, arguments: ListCardsArguments) -> JsonP
         {
             "id": card["id"],
             "title": card["name"],
-            "description": truncate_text(card["desc"], MAX_LISTED_DESCRIPTION_LENGTH),
+            "description": truncate_with_ellipsis(card["desc"], MAX_LISTED_DESCRIPTION_LENGTH),
             "due": card.get("due") and format_local_time(datetime.fromisoformat(card["due"]), timezone),
             "url": card["shortUrl"],
         }

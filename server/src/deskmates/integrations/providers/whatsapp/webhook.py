@@ -1,11 +1,12 @@
 from collections.abc import Iterator, Mapping
 from datetime import UTC, datetime
 
+from deskmates.core.hashing import is_secret_equal
 from deskmates.integrations.client import ProviderClient
 from deskmates.integrations.provider import InboundEvent, JsonObject, Webhook, WebhookDelivery
 from deskmates.integrations.providers.whatsapp.service import build_graph_url
 from deskmates.integrations.schemas import WebhookEndpoint
-from deskmates.integrations.signatures import is_secret_equal, is_signature_valid
+from deskmates.integrations.signatures import is_signature_valid
 
 
 def _read_text(message: JsonObject) -> str:

@@ -7,10 +7,11 @@ from typing import Any, Self
 from pydantic import Field, model_validator
 
 from deskmates.core.resources import Resources
+from deskmates.core.text import truncate_with_ellipsis
 from deskmates.core.timezones import LocalDateTime, convert_to_instant
 from deskmates.integrations.access import StoredAccount
 from deskmates.integrations.connection import open_connection
-from deskmates.integrations.paging import collect_pages, slice_items, truncate_text
+from deskmates.integrations.paging import collect_pages, slice_items
 from deskmates.integrations.provider import JsonObject
 from deskmates.integrations.tool_types import IntegrationTool, JsonPage, PagedArguments
 from deskmates.integrations.toolsets.calendar.types import (
@@ -81,7 +82,7 @@ def _describe_event(event: CalendarEvent, account_name: str | None) -> JsonObjec
     details = {
         "location": event.location,
         "attendees": list(event.attendees),
-        "description": truncate_text(event.description, MAX_DESCRIPTION_LENGTH),
+        "description": truncate_with_ellipsis(event.description, MAX_DESCRIPTION_LENGTH),
         "account": account_name,
     }
     present_details = {name: value for name, value in details.items() if value}
