@@ -18,17 +18,20 @@ export const AGENT_ICONS = [
   '🚀',
 ] as const;
 
-const hasAtMost = (maxLength: number) => (text: string) => [...text].length <= maxLength;
+/** Counts code points, as the server does. */
+const createLengthCheck = (maxLength: number) => (text: string) => [...text].length <= maxLength;
 
 export const agentFormSchema = z.object({
   name: z
     .string()
     .trim()
     .min(1, 'agent_name_required')
-    .refine(hasAtMost(MAX_AGENT_NAME_LENGTH), 'agent_name_too_long'),
+    .refine(createLengthCheck(MAX_AGENT_NAME_LENGTH), 'agent_name_too_long'),
   kind: z.enum(['text', 'image']),
   icon: z.string(),
-  instructions: z.string().refine(hasAtMost(MAX_INSTRUCTIONS_LENGTH), 'instructions_too_long'),
+  instructions: z
+    .string()
+    .refine(createLengthCheck(MAX_INSTRUCTIONS_LENGTH), 'instructions_too_long'),
   allowedIntegrations: z.custom<AgentPublic['allowedIntegrations']>(),
   ttsVoice: z.string().nullable(),
   requiresConfirmation: z.boolean(),

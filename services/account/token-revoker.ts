@@ -1,4 +1,4 @@
-import { createApiClient } from '@/services/api/client';
+import { buildAuthHeaders, createApiClient } from '@/services/api/client';
 import type { Services } from '@/services/device';
 import { createBackoff } from '@/services/sync/backoff';
 import { readUnrevokedTokens, writeUnrevokedTokens } from '@/storage/repositories/unrevoked-tokens';
@@ -41,7 +41,7 @@ export class TokenRevoker {
   }
 
   private async revokeToken(token: string): Promise<void> {
-    const headers = { Authorization: `Bearer ${token}` };
+    const headers = buildAuthHeaders(token);
     try {
       await createApiClient(this.services).post('/auth/logout', undefined, { headers });
     } catch (error) {

@@ -2,6 +2,8 @@ import type { Account } from '@/services/account/account';
 import type { AttachmentPublic } from '@/types/api.generated';
 import { getErrorCode } from '@/utils/app-error';
 
+import { buildNativeRequest, type NativeRequest } from './native-requests';
+
 // The server answers when the conversion ends, and gives up on it after 3 minutes.
 const EXPORT_TIMEOUT_MS = 200_000;
 
@@ -15,17 +17,14 @@ export function isAttachmentDeletedError(error: unknown): boolean {
   return ['not_found', 'record_deleted'].includes(getErrorCode(error));
 }
 
-/** Describes a request for the content that a native module makes. A preview is a reduced JPEG. */
+/** The `preview` variant is a reduced JPEG. */
 export function getContentRequest(
-  { services, token }: Account,
+  account: Account,
   attachmentId: string,
   variant: 'original' | 'preview',
-): { url: string; headers: Record<string, string> } {
-  const url = `${services.serverUrl.replace(/\/$/, '')}/attachments/${attachmentId}`;
-  return {
-    url: variant === 'preview' ? `${url}/preview` : url,
-    headers: { Authorization: `Bearer ${token}` },
-  };
+): NativeRequest {
+  const path = `/attachments/${attachmentId}`;
+  return buildNativeRequest(account, variant === 'preview' ? `${path}/preview` : path);
 }
 
 export async function fetchAttachment(account: Account, id: string): Promise<AttachmentPublic> {

@@ -27,13 +27,17 @@ function convertError(error: AxiosError): AppError {
   return new AppError({ code: isUnreachable ? 'server_unreachable' : 'unknown', message });
 }
 
+export function buildAuthHeaders(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
 /** Creates an HTTP client whose failed requests reject with an `AppError`. */
 export function createApiClient(services: Services, authentication?: Authentication): ApiClient {
   const client = axios.create({
     baseURL: services.serverUrl,
     adapter: services.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
-    headers: authentication && { Authorization: `Bearer ${authentication.token}` },
+    headers: authentication && buildAuthHeaders(authentication.token),
   });
   client.interceptors.response.use(undefined, (error: unknown) => {
     if (!isAxiosError(error)) throw error;

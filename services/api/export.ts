@@ -1,10 +1,12 @@
 import { format } from 'date-fns';
 
 import type { Account } from '@/services/account/account';
-import { runWithStallTimeout } from '@/services/attachments/stall-timeout';
 import type { LocalFile } from '@/services/device/file-picker';
 import type { ExportSummary } from '@/types/api.generated';
 import { AppError } from '@/utils/app-error';
+import { runWithStallTimeout } from '@/utils/stall-timeout';
+
+import { buildNativeRequest } from './native-requests';
 
 export async function fetchExportSummary(account: Account): Promise<ExportSummary> {
   return (await account.api.get<ExportSummary>('/export/summary')).data;
@@ -12,7 +14,7 @@ export async function fetchExportSummary(account: Account): Promise<ExportSummar
 
 /** Downloads the ZIP into the cache. It fails only if stalled, refused or aborted by `controller`. */
 export async function downloadExport(
-  { api, token, services }: Account,
+  account: Account,
   controller: AbortController,
   onProgress: (receivedBytes: number) => void,
 ): Promise<LocalFile> {
@@ -20,9 +22,8 @@ export async function downloadExport(
   let sizeBytes = 0;
   const uri = await runWithStallTimeout(async ({ signal, restartTimeout }) => {
     try {
-      return await services.files.downloadFile(`exports/${fileName}`, {
-        url: api.getUri({ url: '/export' }),
-        headers: { Authorization: `Bearer ${token}` },
+      return await account.services.files.downloadFile(`exports/${fileName}`, {
+        ...buildNativeRequest(account, '/export'),
         signal,
         onProgress(receivedBytes) {
           sizeBytes = receivedBytes;

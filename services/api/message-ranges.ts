@@ -1,6 +1,7 @@
 import type { Account } from '@/services/account/account';
-import type { ResponseBody } from '@/types/api';
 import type { MessagePublic } from '@/types/api.generated';
+
+import { fetchMessagePage } from './threads';
 
 /** Returns the messages of `count` sequences from `firstSequence` on, oldest first. */
 export async function fetchMessageRange(
@@ -9,10 +10,8 @@ export async function fetchMessageRange(
   firstSequence: number,
   count: number,
 ): Promise<MessagePublic[]> {
-  const { data } = await account.api.get<ResponseBody<'/agents/{agent_id}/messages', 'get'>>(
-    `/agents/${agentId}/messages`,
-    { params: { cursor: String(firstSequence + count), limit: count } },
-  );
+  const cursor = String(firstSequence + count);
+  const { items } = await fetchMessagePage(account, agentId, { cursor, limit: count });
   // Sequences have gaps, so a page can reach below the range.
-  return data.items.filter(({ sequence }) => sequence >= firstSequence).reverse();
+  return items.filter(({ sequence }) => sequence >= firstSequence).reverse();
 }

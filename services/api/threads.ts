@@ -6,13 +6,19 @@ import type { AgentPublic, MessageCancelRequest } from '@/types/api.generated';
 
 type MessagePage = ResponseBody<'/agents/{agent_id}/messages', 'get'>;
 
+export async function fetchMessagePage(
+  account: Account,
+  agentId: string,
+  params: { cursor?: string; limit: number },
+): Promise<MessagePage> {
+  return (await account.api.get<MessagePage>(`/agents/${agentId}/messages`, { params })).data;
+}
+
 async function loadPage(account: Account, agentId: string, cursor?: string): Promise<MessagePage> {
-  const { data } = await account.api.get<MessagePage>(`/agents/${agentId}/messages`, {
-    params: { cursor, limit: MESSAGE_PAGE_SIZE },
-  });
-  account.threads.getState().addPage(agentId, data.items, data.nextCursor ?? null);
+  const page = await fetchMessagePage(account, agentId, { cursor, limit: MESSAGE_PAGE_SIZE });
+  account.threads.getState().addPage(agentId, page.items, page.nextCursor ?? null);
   dropClearedMessages(account, agentId);
-  return data;
+  return page;
 }
 
 export async function loadOlderPage(

@@ -4,8 +4,7 @@ import type { LocalFile } from '@/services/device/file-picker';
 import type { AttachmentPublic } from '@/types/api.generated';
 import { AppError } from '@/utils/app-error';
 import { sanitizeFileName } from '@/utils/files';
-
-import { runWithStallTimeout } from './stall-timeout';
+import { runWithStallTimeout } from '@/utils/stall-timeout';
 
 /** Returns a local copy. A version's content never changes, so it is downloaded only once. */
 export async function downloadAttachment(

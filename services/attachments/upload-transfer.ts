@@ -8,8 +8,7 @@ import type { UploadPayload } from '@/services/outbox/attachment-handlers';
 import type { AttachmentPublic } from '@/types/api.generated';
 import { AppError } from '@/utils/app-error';
 import { isImage } from '@/utils/files';
-
-import { runWithStallTimeout } from './stall-timeout';
+import { runWithStallTimeout } from '@/utils/stall-timeout';
 
 const MAX_OCR_TEXT_LENGTH = 100_000;
 // After the last byte the server validates the file, which it limits to 60 s.

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Account } from '@/services/account/account';
-import { getLocalRecords, updateRecord } from '@/services/sync/record-edits';
+import { getLocalRecord, updateRecord } from '@/services/sync/record-edits';
 import { parseOccurrenceId } from '@/utils/reminders';
 
 const SNOOZE_MINUTES = 10;
@@ -13,7 +13,7 @@ export async function applyReminderAction(
   occurrenceId: string,
 ): Promise<void> {
   const { reminderId, fireTime } = parseOccurrenceId(occurrenceId);
-  const reminder = getLocalRecords(account, 'reminders')[reminderId];
+  const reminder = getLocalRecord(account, 'reminders', reminderId);
   const isSingle = reminder?.rrule === null;
   // An old notification must not undo a move of its reminder to a later time.
   if (isSingle && Date.parse(reminder.fireAt) >= fireTime + 1_000) return;

@@ -6,7 +6,7 @@ import type { Services } from '@/services/device';
 import { appendPhrase, getSpeechLocale } from '@/utils/voices';
 
 // A recognizer that was stopped just after it started may never report its end.
-export const FINAL_RESULT_TIMEOUT_MS = 5_000;
+const FINAL_RESULT_TIMEOUT_MS = 5_000;
 
 export interface DictationState {
   status: 'idle' | 'starting' | 'listening' | 'finishing';
@@ -19,7 +19,7 @@ type CompletionHandler = (transcript: string, errorCode: string | null) => void;
 const IDLE_STATE: DictationState = { status: 'idle', transcript: '' };
 
 /** Runs one dictation at a time and joins its phrases into a transcript. */
-export class DictationSession {
+class DictationSession {
   readonly store = createStore<DictationState>(() => IDLE_STATE);
   private attempt: { onComplete: CompletionHandler } | null = null;
   private finalResultTimer: ReturnType<typeof setTimeout> | undefined;

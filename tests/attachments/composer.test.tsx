@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { LocalFile } from '@/services/device/file-picker';
-import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
+import { applyChange, enterText, press, sendMessage, TestApp } from '@/tests/support/test-app';
 
 import { buildAttachment, buildLocalFile, serveAttachments } from './support';
 
@@ -22,11 +22,6 @@ async function openChat(app = new TestApp()) {
     setOnline: (isOnline: boolean) => applyChange(() => app.services.network.setOnline(isOnline)),
     getSentMessages: () => app.server.list('messages').filter(({ role }) => role === 'user'),
   };
-}
-
-async function sendMessage(text: string) {
-  await enterText('Message', text);
-  await press('Send');
 }
 
 test('acceptance check 10: an attached DOCX is summarised and exported to a PDF that opens', async () => {

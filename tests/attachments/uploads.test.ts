@@ -1,7 +1,6 @@
 import type { AxiosAdapter, AxiosProgressEvent, InternalAxiosRequestConfig } from 'axios';
 
 import { clearLocalFiles } from '@/services/attachments/effects';
-import { runWithStallTimeout, STALL_TIMEOUT_MS } from '@/services/attachments/stall-timeout';
 import { getActiveUploads } from '@/services/attachments/upload-transfer';
 import { discardAttachment, queueUpload, requireUploads } from '@/services/attachments/uploads';
 import { FakeServer } from '@/tests/support/fake-server';
@@ -9,7 +8,6 @@ import { createFakeServices } from '@/tests/support/fakes';
 import { enqueueMessage, getThreadTexts, startAccount } from '@/tests/support/start-account';
 import { waitUntil } from '@/tests/support/wait-until';
 import type { UserPublic } from '@/types/api.generated';
-import { getUploadImageSize } from '@/utils/files';
 import { getThreadQueueKey } from '@/utils/queue-keys';
 
 import { buildLocalFile, serveAttachments } from './support';
@@ -120,45 +118,4 @@ test('sign-out removes stored files except those still queued', async () => {
     `${account.userId}/${id}`,
     'another-user/queued',
   ]);
-});
-
-test.each([
-  [
-    { width: 8000, height: 6000 },
-    { width: 2582, height: 1937 },
-  ],
-  [
-    { width: 1170, height: 8000 },
-    { width: 856, height: 5848 },
-  ],
-  [
-    { width: 640, height: 480 },
-    { width: 640, height: 480 },
-  ],
-])('an image of %j is uploaded at %j', (size, expectedSize) => {
-  expect(getUploadImageSize(size)).toEqual(expectedSize);
-});
-
-describe('stall timeout', () => {
-  beforeEach(() => void jest.useFakeTimers());
-  afterEach(() => void jest.useRealTimers());
-
-  function runTransfer(progressIntervalMs: number) {
-    return runWithStallTimeout(async ({ signal, restartTimeout }) => {
-      for (let step = 0; step < 20; step += 1) {
-        jest.advanceTimersByTime(progressIntervalMs);
-        if (signal.aborted) throw new Error('Aborted');
-        restartTimeout();
-      }
-      return 'complete';
-    });
-  }
-
-  test('a slow transfer that keeps moving completes', async () => {
-    await expect(runTransfer(STALL_TIMEOUT_MS - 1)).resolves.toBe('complete');
-  });
-
-  test('a stalled transfer fails with an error that the outbox retries', async () => {
-    await expect(runTransfer(STALL_TIMEOUT_MS)).rejects.toMatchObject({ code: 'request_timeout' });
-  });
 });

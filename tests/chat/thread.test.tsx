@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAgent } from '@/tests/support/builders';
 import { FakeApiError } from '@/tests/support/fake-server';
-import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
+import { applyChange, enterText, press, sendMessage, TestApp } from '@/tests/support/test-app';
 
 const agent = buildAgent();
 const threadPath = `/agents/${agent.id}`;
@@ -12,11 +12,6 @@ beforeEach(() => {
   app = new TestApp();
   app.server.save('agents', agent);
 });
-
-async function sendMessage(text: string): Promise<void> {
-  await enterText('Message', text);
-  await press('Send');
-}
 
 function emitDelta(sequence: number, text: string): Promise<void> {
   return applyChange(() =>

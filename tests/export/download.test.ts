@@ -1,7 +1,7 @@
 import type { Account } from '@/services/account/account';
 import { downloadExport } from '@/services/api/export';
-import { STALL_TIMEOUT_MS } from '@/services/attachments/stall-timeout';
 import { FakeFiles } from '@/tests/support/fakes/files';
+import { STALL_TIMEOUT_MS } from '@/utils/stall-timeout';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -23,7 +23,7 @@ function addThread(server: FakeServer, agentId: string, messageCount: number): v
 }
 
 /** Splits `snapshot` into pages in revision order. Each page but the last has a `page/N` cursor. */
-export function paginateSnapshot(snapshot: SyncPage): SyncPage[] {
+function paginateSnapshot(snapshot: SyncPage): SyncPage[] {
   const rows = COLLECTION_NAMES.flatMap((name) =>
     (snapshot[name] ?? []).map((record) => ({ name, record })),
   ).sort((first, second) => first.record.revision - second.record.revision);

@@ -35,6 +35,11 @@ export async function enterText(label: string, text: string): Promise<void> {
   await applyChange(() => fireEvent.changeText(input, text));
 }
 
+export async function sendMessage(text: string): Promise<void> {
+  await enterText('Message', text);
+  await press('Send');
+}
+
 /** The real routes on a fake phone, talking to a fake server. Seed `server`, then call `open`. */
 export class TestApp {
   readonly server: FakeServer;

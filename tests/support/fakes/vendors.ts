@@ -2,7 +2,7 @@ import { unavailableAds, type InterstitialAds, type RewardedAds } from '@/servic
 import type { Billing, BillingProduct, PurchaseResult } from '@/services/device/billing';
 
 /** Approves each purchase with the receipt `receipt:<productId>`. */
-export class FakeBilling implements Billing {
+class FakeBilling implements Billing {
   private readonly listeners = new Set<(receipt: string) => void>();
 
   readonly setUser = jest.fn();

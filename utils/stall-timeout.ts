@@ -1,4 +1,4 @@
-import { AppError } from '@/utils/app-error';
+import { AppError } from './app-error';
 
 export const STALL_TIMEOUT_MS = 30_000;
 
