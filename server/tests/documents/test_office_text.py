@@ -132,3 +132,15 @@ async def test_slides_are_numbered_and_include_groups_notes_and_charts(user):
 )
 async def test_characters_stored_as_elements_are_read(user, run_xml, expected_text):
     assert await extract_text(user, build_docx(body_xml=f"<w:p><w:r>{run_xml}</w:r></w:p>")) == expected_text
+
+
+async def test_slide_footer_is_read_once(user):
+    presentation = pptx.Presentation()
+    for _ in range(2):
+        placeholder = presentation.slides.add_slide(presentation.slide_layouts[5]).shapes.title
+        placeholder.text = "Confidential"
+        placeholder.element.ph.set("type", "ftr")
+
+    assert (
+        await extract_text(user, save_to_bytes(presentation)) == "[Slide 1]\n[Footer] Confidential\n[Slide 2]"
+    )

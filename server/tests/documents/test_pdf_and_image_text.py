@@ -1,11 +1,26 @@
-import pytest
-from PIL import Image, ImageChops, ImageDraw
+import random
+from unittest.mock import Mock
 
+import pypdfium2
+import pytest
+from PIL import Image, ImageChops, ImageDraw, ImageFont
+
+from deskmates.documents.programs import find_programs
+from deskmates.documents.readers import ocr
 from deskmates.documents.readers.pages import MAX_OCR_PAGE_COUNT
 from deskmates.documents.text import UNREAD_IMAGE_NOTE, extract_content_text
 from tests.support.assertions import assert_error
 from tests.support.file_builders import RECEIPT_TEXT, build_image, build_pdf, draw_text_image, save_to_bytes
 from tests.support.files import extract_text, get_file_text, upload_file
+
+CHINESE_LINE = "每月租金为人民币三千五百元"
+
+
+def build_multilingual_image(text):
+    image = Image.new("L", (760, 240), "white")
+    font = ImageFont.truetype("NotoSansCJK-Regular.ttc", 36)
+    ImageDraw.Draw(image).text((30, 30), text, fill="black", font=font, spacing=20)
+    return save_to_bytes(image, "PNG")
 
 
 async def test_pdf_pages_are_numbered(user):
@@ -22,6 +37,7 @@ async def test_content_is_read_without_storing_it(server, settings):
     [
         ("/Subtype/Widget/FT/Tx/T(Name)/V(Ada)", "[Field] Name: Ada"),
         ("/Subtype/Widget/FT/Btn/T(Member)/V/Off", "[Field] Member: (not selected)"),
+        ("/Subtype/Widget/FT/Ch/T(Country)/Opt[[(1)(Peru)][(2)(Chile)]]/V(2)", "[Field] Country: Chile"),
         ("/Subtype/FreeText/Contents(Signed in Rome)", "[Comment] Signed in Rome"),
     ],
 )
@@ -102,3 +118,34 @@ async def test_text_layer_is_read_without_tesseract_and_the_gap_is_stated(user, 
     text = await extract_text(user, build_pdf("Report", image=draw_text_image()))
 
     assert text == f"[Page 1]\nReport\n{UNREAD_IMAGE_NOTE}"
+
+
+@pytest.mark.parametrize("rotation", [90, 180, 270])
+async def test_rotated_page_keeps_its_word_order(user, rotation):
+    document = pypdfium2.PdfDocument(build_pdf("Pay) Tj 30 0 Td (Ada) Tj 30 0 Td (today"))
+    document[0].set_rotation(rotation)
+
+    assert await extract_text(user, save_to_bytes(document)) == "[Page 1]\nPay Ada today"
+
+
+@pytest.mark.parametrize("text", ["Señor Muñoz: ¿cuánto cuesta?\nFactura número 42, año 2027", CHINESE_LINE])
+async def test_spanish_and_chinese_text_is_recognized(user, text):
+    assert await extract_text(user, build_multilingual_image(text)) == text
+
+
+async def test_lines_in_a_script_that_the_device_skipped_are_added(user):
+    content = build_multilingual_image(f"Garden Market receipt\n{CHINESE_LINE}")
+
+    assert (
+        await extract_text(user, content, ocrText="Read on the phone") == f"Read on the phone\n{CHINESE_LINE}"
+    )
+
+
+def test_photo_without_text_is_not_retried_in_other_orientations(settings, tmp_path, monkeypatch):
+    monkeypatch.chdir(tmp_path)
+    run_attempt = Mock(wraps=ocr._run_attempt)
+    monkeypatch.setattr(ocr, "_run_attempt", run_attempt)
+    photo = Image.frombytes("L", (8, 8), random.Random(1).randbytes(64)).resize((400, 400))
+
+    assert ocr.recognize_text(find_programs(settings), photo) == ""
+    assert run_attempt.call_count == 2

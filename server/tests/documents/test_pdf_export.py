@@ -146,3 +146,9 @@ async def test_workbook_export_loads_no_links(user, linked_base_url, requested_p
 
     assert requested_paths == []
     assert "LINKED" not in await get_file_text(user, pdf["id"])
+
+
+async def test_export_keeps_chinese_text_next_to_an_emoji(user):
+    export = await export_content(user, build_docx("你好😀 世界"))
+
+    assert set("你好世界") <= set(await get_file_text(user, export["id"]))

@@ -222,3 +222,15 @@ async def test_invalid_edit_creates_no_version(user, run_update, edit):
 
     assert (await run_update(save_to_bytes(workbook), edit))["error"]["code"] == "invalid_edit"
     assert len(await user.list_items("/attachments")) == 1
+
+
+async def test_formula_that_results_in_a_date_gets_a_date_format(user, agent):
+    formulas = ["A2+30", "EDATE(A2,1)", "B2-A2", "EDATE(A2,1)-A2", "YEAR(A2)"]
+    rows = [["Start"], [{"date": "2027-01-05"}, *({"formula": formula} for formula in formulas)]]
+
+    message = await user.run_tool(
+        agent, "create_spreadsheet", file_name="Plan", sheets=[{"name": "Data", "rows": rows}]
+    )
+
+    values = list_values(await download_tool_file(user, message))[1]
+    assert values[1:] == (datetime(2027, 2, 4), datetime(2027, 2, 5), 30, 31, 2027)

@@ -1,4 +1,6 @@
+import zipfile
 from datetime import date, datetime, time, timedelta
+from io import BytesIO
 
 import pytest
 from openpyxl.comments import Comment
@@ -120,3 +122,39 @@ async def test_printed_header_is_read_without_its_codes(user):
     workbook.active.oddHeader.center.text = '&"Arial,Bold"&14R&&D budget'
 
     assert (await extract_text(user, save_to_bytes(workbook))).endswith("[Header] R&D budget")
+
+
+@pytest.mark.parametrize(
+    ("old_text", "new_text"), [("/", "\\"), ("sheet1", "Sheet1"), ("Content_T", "content_t")]
+)
+async def test_part_names_may_have_backslashes_or_another_letter_case(user, old_text, new_text):
+    parts = {
+        name.replace(old_text, new_text): part for name, part in read_parts(build_xlsx([["Rent"]])).items()
+    }
+
+    assert (await extract_text(user, build_zip(parts))).endswith("1 | Rent")
+
+
+async def test_inconsistent_zip_timestamp_field_is_ignored(user):
+    output = BytesIO(build_xlsx([["Rent"]]))
+    entry = zipfile.ZipInfo("docProps/custom.xml")
+    # The flags announce one timestamp, and the field holds three.
+    entry.extra = b"UT\x0d\x00\x02" + bytes(12)
+    with zipfile.ZipFile(output, "a") as archive:
+        archive.writestr(entry, "<Properties/>")
+
+    assert (await extract_text(user, output.getvalue())).endswith("1 | Rent")
+
+
+async def test_smart_art_is_read(user):
+    relationships = (
+        '<Relationships><Relationship Id="r" Type="relationships/{0}" Target="/{0}.xml"/></Relationships>'
+    )
+    parts = read_parts(build_xlsx([["Rent"]])) | {
+        "xl/worksheets/_rels/sheet1.xml.rels": relationships.format("drawing"),
+        "drawing.xml": "<wsDr/>",
+        "_rels/drawing.xml.rels": relationships.format("diagramData"),
+        "diagramData.xml": "<dataModel><pt><t><p><r><t>Plan</t></r></p></t></pt></dataModel>",
+    }
+
+    assert (await extract_text(user, build_zip(parts))).endswith("[Diagram] Plan")

@@ -21,7 +21,7 @@ if TYPE_CHECKING:
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1"
 # Office stores a password-protected package as a stream of this name in an OLE container.
 ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
-OFFICE_PART_PREFIXES = (b"[Content_Types].xml", b"_rels/.rels", b"docProps/", b"word/", b"xl/work", b"ppt/")
+OFFICE_PART_PREFIXES = (b"[Content_Types].xml", b".rels", b"docProps/", b"word/", b"xl/work", b"ppt/")
 HEIC_BRANDS = (b"heic", b"heix", b"heim", b"heis", b"hevc", b"hevx")
 PDF_HEADER_SEARCH_BYTES = 1024
 UNSUPPORTED_MESSAGE = "The content is not one of the supported types: DOCX, XLSX, PPTX, PDF, JPG, PNG, HEIC"
@@ -51,19 +51,25 @@ def _validate_unpacked_size(archive: zipfile.ZipFile) -> None:
         )
 
 
+def index_parts(archive: zipfile.ZipFile) -> dict[str, zipfile.ZipInfo]:
+    """Map part names to archive entries, in which some Windows programs write backslashes."""
+    return {entry.filename.replace("\\", "/"): entry for entry in archive.infolist()}
+
+
 def _inspect_package(content: bytes) -> FileProperties:
     with zipfile.ZipFile(BytesIO(content)) as archive:
-        if "[Content_Types].xml" not in archive.namelist():
+        entries = {name.lower(): entry for name, entry in index_parts(archive).items()}
+        if (content_types := entries.get("[content_types].xml")) is None:
             raise formats.UnsupportedTypeError(UNSUPPORTED_MESSAGE)
         _validate_unpacked_size(archive)
         # A part that is larger than its declared size also fails this check.
         if part_name := archive.testzip():
             raise formats.FileDamagedError(f"The file is damaged: part={part_name!r} has a wrong checksum")
-        for declaration in ElementTree.fromstring(archive.read("[Content_Types].xml")):
+        for declaration in ElementTree.fromstring(archive.read(content_types)):
             mime, _, suffix = declaration.get("ContentType", "").rpartition(".")
             if suffix == "main+xml" and mime in (formats.DOCX, formats.XLSX, formats.PPTX):
                 if main_part_name := declaration.get("PartName"):
-                    expat.ParserCreate().ParseFile(archive.open(main_part_name.lstrip("/")))
+                    expat.ParserCreate().ParseFile(archive.open(entries[main_part_name.lstrip("/").lower()]))
                 return FileProperties(mime)
     raise formats.UnsupportedTypeError(UNSUPPORTED_MESSAGE)
 

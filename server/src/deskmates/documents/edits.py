@@ -50,7 +50,7 @@ class TypedCell(EditModel):
     formula: XmlText | None = None
     date: XmlText | None = Field(default=None, description="ISO date or local date-time")
     number: float | None = None
-    format: XmlText | None = Field(default=None, description="Number format; a date formula needs one")
+    format: XmlText | None = Field(default=None, description="Number format")
 
     @model_validator(mode="after")
     def validate_value(self) -> Self:

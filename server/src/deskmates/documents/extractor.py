@@ -12,7 +12,7 @@ from deskmates.attachments.stored_files import link_stored_file, write_stored_fi
 from deskmates.core.database import DatabaseSession
 from deskmates.core.processes import ProcessError
 from deskmates.core.resources import Resources
-from deskmates.documents.text import extract_text
+from deskmates.documents.text import complete_device_text, extract_text
 from deskmates.users.records import get_record
 
 EXCERPT_LENGTH = 3_000
@@ -96,9 +96,10 @@ class TextExtractor:
         attachment = await database.run_query(get_record, Attachment, user_id, attachment_id)
         if attachment.text_storage_key:
             return attachment
-        text = _get_device_text(attachment)
-        if text is None:
-            content = await self._resources.storage.read_file(attachment.storage_key)
+        content = await self._resources.storage.read_file(attachment.storage_key)
+        if device_text := _get_device_text(attachment):
+            text = await complete_device_text(self._resources, content, device_text)
+        else:
             try:
                 text = await extract_text(self._resources, content, attachment.mime)
             except ProcessError as error:

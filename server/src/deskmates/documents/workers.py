@@ -10,6 +10,8 @@ from deskmates.documents.programs import Programs
 from deskmates.documents.readers.pages import PdfPage
 
 MAX_TEXT_LENGTH = 50_000_000
+# A smaller picture in a document is a screenshot or a diagram, which is never stored sideways.
+MIN_SCAN_PIXEL_COUNT = 1_000_000
 
 
 def _validate_text_length(text_length: int) -> None:
@@ -53,11 +55,21 @@ def recognize_pdf_page(programs: Programs, content: bytes, page_index: int) -> s
     return recognize_text(programs, render_page_without_text(content, page_index))
 
 
-def recognize_image(programs: Programs, content: bytes) -> str:
+def recognize_image(programs: Programs, content: bytes, *, is_upright: bool = False) -> str:
     from deskmates.documents.images import decode_opaque_image
     from deskmates.documents.readers.ocr import recognize_text
 
-    return recognize_text(programs, decode_opaque_image(content))
+    return recognize_text(programs, decode_opaque_image(content), is_upright=is_upright)
+
+
+def recognize_picture(programs: Programs, content: bytes, part_name: str) -> str:
+    from deskmates.documents.images import decode_opaque_image
+    from deskmates.documents.office.package import Package
+    from deskmates.documents.readers.ocr import recognize_text
+
+    with report_damage():
+        image = decode_opaque_image(Package(content).read_part(part_name))
+    return recognize_text(programs, image, is_upright=image.width * image.height < MIN_SCAN_PIXEL_COUNT)
 
 
 def create_preview(content: bytes) -> bytes:

@@ -1,5 +1,6 @@
 """Conversion with LibreOffice, which must neither load linked resources nor run macros."""
 
+import os
 import re
 import subprocess
 import tempfile
@@ -37,6 +38,11 @@ PROFILE_TEMPLATE = """<?xml version="1.0" encoding="UTF-8"?>
   </item>
 </oor:items>
 """
+# LibreOffice 7.4 exports a colour emoji as a blank and drops the Chinese characters next to it.
+FONT_CONFIGURATION = """<fontconfig><selectfont><rejectfont>
+  <pattern><patelt name="color"><bool>true</bool></patelt></pattern>
+</rejectfont></selectfont></fontconfig>
+"""
 
 _ABSOLUTE_URL_PATTERN = re.compile(r"\s*([a-z][\w+.-]*:|[/\\]{2})", re.IGNORECASE)
 
@@ -67,6 +73,8 @@ def _create_profile(directory: Path, *, should_recalculate: bool) -> None:
     (directory / "user/registrymodifications.xcu").write_text(
         PROFILE_TEMPLATE.format(recalculation_mode=mode)
     )
+    (directory / "fontconfig").mkdir()
+    (directory / "fontconfig/fonts.conf").write_text(FONT_CONFIGURATION)
 
 
 def convert_file(
@@ -95,7 +103,10 @@ def convert_file(
             *("--headless", "--norestore", f"--infilter={INPUT_FILTERS[mime]}"),
             *("--convert-to", output_format, "--outdir", str(output_path.parent), str(input_path)),
         ]
-        exit_code = subprocess.run(command, stdout=subprocess.DEVNULL, check=False).returncode
+        environment = os.environ | {"XDG_CONFIG_HOME": str(profile_directory)}
+        exit_code = subprocess.run(
+            command, env=environment, stdout=subprocess.DEVNULL, check=False
+        ).returncode
         if exit_code != 0 or not output_path.exists():
             raise WorkerError(f"LibreOffice could not convert the file to {output_format}: {exit_code=}")
         return output_path.read_bytes()

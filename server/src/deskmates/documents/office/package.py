@@ -12,6 +12,8 @@ from urllib.parse import unquote
 
 from lxml import etree
 
+from deskmates.attachments.inspection import index_parts
+
 Element: TypeAlias = etree._Element
 
 STRICT_RELATIONSHIP_NAMESPACE = "http://purl.oclc.org/ooxml/officeDocument/relationships"
@@ -64,8 +66,15 @@ def get_relationships_part_name(part_name: str) -> str:
 class Package:
     def __init__(self, content: bytes) -> None:
         self._archive = zipfile.ZipFile(BytesIO(content))
+        self._entries = index_parts(self._archive)
+        # A relationship may spell its target in another letter case.
+        self._names_by_lowercase = {name.lower(): name for name in self._entries}
         # None stands for the unchanged content in the archive.
-        self._parts: dict[str, Element | bytes | None] = dict.fromkeys(self._archive.namelist())
+        self._parts: dict[str, Element | bytes | None] = dict.fromkeys(self._entries)
+
+    def is_archive_plain(self) -> bool:
+        """Return False if an entry has backslashes or extra fields, which strict ZIP readers can reject."""
+        return all(entry.filename == name and not entry.extra for name, entry in self._entries.items())
 
     def list_part_names(self) -> list[str]:
         return list(self._parts)
@@ -81,7 +90,7 @@ class Package:
     def read_part(self, part_name: str) -> bytes:
         part = self._parts[part_name]
         if part is None:
-            return self._archive.read(part_name)
+            return self._archive.read(self._entries[part_name])
         if isinstance(part, bytes):
             return part
         return etree.tostring(part, xml_declaration=True, encoding="UTF-8", standalone=True)
@@ -105,7 +114,8 @@ class Package:
         relationships = []
         for element in self.get_root(relationships_part_name).iterfind("{*}Relationship"):
             path = posixpath.join("/", posixpath.dirname(part_name), unquote(element.get("Target", "")))
-            if (target_name := posixpath.normpath(path).lstrip("/")) in self._parts:
+            target_name = posixpath.normpath(path).lstrip("/")
+            if (target_name := self._names_by_lowercase.get(target_name.lower(), target_name)) in self._parts:
                 kind = posixpath.basename(element.get("Type", ""))
                 relationships.append(Relationship(element.get("Id", ""), kind, target_name))
         return relationships

@@ -10,6 +10,7 @@ import anydoc
 
 from deskmates.core.worker import ResourceLimitError
 from deskmates.documents.office.package import Package
+from deskmates.documents.readers.pictures import format_placeholder
 
 ALPHABET_LENGTH = 26
 ROMAN_UNITS = ("", "i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix")
@@ -30,6 +31,7 @@ def _format_list_marker(marker: str, number: int) -> str:
 class DocumentRenderer:
     def __init__(self, document: anydoc.Document) -> None:
         self._document = document
+        self._assets = document.assets
         self._note_numbers = {note.id: number for number, note in enumerate(document.notes, 1)}
 
     def render_text(self) -> str:
@@ -63,6 +65,13 @@ class DocumentRenderer:
         cells = [self._render_blocks(slot.cell.blocks) if slot.cell else "" for slot in slots]
         return f"| {' | '.join(cells)} |".replace("\n", " ")
 
+    def _render_image(self, image: anydoc.Inline) -> str:
+        label = f"[Image: {image.alt}]" if image.alt else "[Image]"
+        if image.source is None or image.source.asset_id is None:
+            return label
+        asset = self._assets[image.source.asset_id]
+        return label + format_placeholder(asset.origin_part, asset.data)
+
     def _render_inline(self, inline: anydoc.Inline) -> str:
         match inline.kind:
             case "link":
@@ -70,7 +79,7 @@ class DocumentRenderer:
                 url = inline.target.value if inline.target and inline.target.kind == "external" else label
                 return label if label and label in url else f"{label} <{url}>"
             case "image":
-                return f"[Image: {inline.alt}]" if inline.alt else "[Image]"
+                return self._render_image(inline)
             case "note_ref":
                 return f"[^{self._note_numbers.get(inline.note_id or '', '')}]"
             case "line_break":

@@ -24,6 +24,10 @@ MIN_WORD_CONFIDENCE = 75
 RELIABLE_RATIO = 0.7
 NOISE_RATIO = 0.3
 MIN_CONFIDENT_LENGTH = 3
+# In bits for each greyscale pixel. Scans and screenshots have less.
+MIN_PHOTO_ENTROPY = 6.0
+# Layout analysis finds fewer characters in a photo without text, and more in text that is upside down.
+MAX_NOISE_LENGTH = 20
 
 # Counter-clockwise degrees, tried until a result is reliable.
 ROTATION_ANGLES = (0, 180, 90, 270)
@@ -38,6 +42,10 @@ class Recognition:
     text: str
     confident_length: int
     confident_ratio: float
+
+    @property
+    def is_text(self) -> bool:
+        return self.confident_length >= MIN_CONFIDENT_LENGTH and self.confident_ratio > NOISE_RATIO
 
 
 def _run_tesseract(programs: Programs, *arguments: str) -> str:
@@ -87,18 +95,28 @@ def _run_attempt(programs: Programs, image: Image.Image, *options: str) -> Recog
     )
 
 
-def recognize_text(programs: Programs, image: Image.Image) -> str:
-    """Return the text of `image` in any orientation, or an empty string if it shows none."""
+def _has_text_layout(programs: Programs, image: Image.Image, languages: str) -> bool:
+    result = _run_attempt(programs, image, "-l", languages, *AUTOMATIC_LAYOUT)
+    return result.is_text or len(result.text) > MAX_NOISE_LENGTH
+
+
+def recognize_text(programs: Programs, image: Image.Image, *, is_upright: bool = False) -> str:
+    """Return the text of `image`, in any orientation unless `is_upright`, or an empty string."""
     languages = _select_languages(programs)
     image = _scale_image(image.convert("L"))
-    variants = ((image, AUTOMATIC_LAYOUT, 1), (clean_image(image), SINGLE_BLOCK_LAYOUT, SINGLE_BLOCK_WEIGHT))
+    cleaned_image = clean_image(image)
+    # Tesseract takes up to a minute to read the texture of a photo as a single block in every orientation.
+    if image.entropy() > MIN_PHOTO_ENTROPY and not any(
+        _has_text_layout(programs, variant, languages) for variant in (image, cleaned_image)
+    ):
+        return ""
+    variants = ((image, AUTOMATIC_LAYOUT, 1), (cleaned_image, SINGLE_BLOCK_LAYOUT, SINGLE_BLOCK_WEIGHT))
     best_result, best_score = Recognition("", 0, 0), 0.0
     for angle in ROTATION_ANGLES:
         for variant, layout, weight in variants:
             result = _run_attempt(programs, variant.rotate(angle, expand=True), "-l", languages, *layout)
-            is_text = result.confident_length >= MIN_CONFIDENT_LENGTH and result.confident_ratio > NOISE_RATIO
-            if is_text and result.confident_length * weight > best_score:
+            if result.is_text and result.confident_length * weight > best_score:
                 best_result, best_score = result, result.confident_length * weight
-        if best_result.confident_ratio >= RELIABLE_RATIO:
+        if is_upright or best_result.confident_ratio >= RELIABLE_RATIO:
             break
     return best_result.text

@@ -2,6 +2,7 @@
 
 import ctypes
 import math
+import statistics
 import zlib
 from collections.abc import Callable
 from typing import TYPE_CHECKING, Any
@@ -22,7 +23,9 @@ MAX_RENDERED_PIXEL_COUNT = 12_000_000
 MIN_IMAGE_AREA_RATIO = 0.02
 # An image under this much text is a background, or a scan that already has a text layer.
 MIN_TEXT_LAYER_LENGTH = 300
+ANGLE_SAMPLE_COUNT = 20
 TOGGLE_FIELD_TYPES = (pdfium.FPDF_FORMFIELD_CHECKBOX, pdfium.FPDF_FORMFIELD_RADIOBUTTON)
+CHOICE_FIELD_TYPES = (pdfium.FPDF_FORMFIELD_COMBOBOX, pdfium.FPDF_FORMFIELD_LISTBOX)
 
 
 def _open_document(content: bytes) -> pypdfium2.PdfDocument:
@@ -39,12 +42,24 @@ def _read_string(function: Callable[..., int], *arguments: object) -> str:
     return buffer.raw.decode("utf-16-le", errors="replace").rstrip("\x00").strip()
 
 
+def _list_selected_labels(form: Any, annotation: Any) -> list[str]:
+    """The value of a choice field is an export code, which can differ from the label that the form shows."""
+    return [
+        _read_string(pdfium.FPDFAnnot_GetOptionLabel, form, annotation, index)
+        for index in range(pdfium.FPDFAnnot_GetOptionCount(form, annotation))
+        if pdfium.FPDFAnnot_IsOptionSelected(form, annotation, index)
+    ]
+
+
 def _describe_field(form: Any, annotation: Any) -> str:
     name = _read_string(pdfium.FPDFAnnot_GetFormFieldAlternateName, form, annotation)
     name = name or _read_string(pdfium.FPDFAnnot_GetFormFieldName, form, annotation)
     value = _read_string(pdfium.FPDFAnnot_GetFormFieldValue, form, annotation)
-    if value == "Off" and pdfium.FPDFAnnot_GetFormFieldType(form, annotation) in TOGGLE_FIELD_TYPES:
+    field_type = pdfium.FPDFAnnot_GetFormFieldType(form, annotation)
+    if value == "Off" and field_type in TOGGLE_FIELD_TYPES:
         value = "(not selected)"
+    elif field_type in CHOICE_FIELD_TYPES:
+        value = ", ".join(_list_selected_labels(form, annotation)) or value
     return f"[Field] {name}: {value}"
 
 
@@ -79,11 +94,26 @@ def _list_uncovered_images(page: pypdfium2.PdfPage, text_page: pypdfium2.PdfText
     return checksums
 
 
+def _load_upright_text(page: pypdfium2.PdfPage) -> pypdfium2.PdfTextPage:
+    """PDFium orders a line by its displayed position, which reverses text that is displayed upside down."""
+    text_page = page.get_textpage()
+    character_count = text_page.count_chars()
+    rotations = [
+        round(-math.degrees(pdfium.FPDFText_GetCharAngle(text_page, index)) / 90) % 4 * 90
+        for index in range(0, character_count, character_count // ANGLE_SAMPLE_COUNT + 1)
+        if not pdfium.FPDFText_IsGenerated(text_page, index)
+    ]
+    if not rotations or (rotation := statistics.mode(rotations)) == page.get_rotation():
+        return text_page
+    page.set_rotation(rotation)
+    return page.get_textpage()
+
+
 def read_pages(content: bytes) -> list[PdfPage]:
     pages = []
     seen_checksums: set[int] = set()
     for page in _open_document(content):
-        text_page = page.get_textpage()
+        text_page = _load_upright_text(page)
         # PDFium joins a word that was split over two lines and puts U+FFFE in place of the hyphen.
         text = text_page.get_text_range().replace("\r\n", "\n").replace("\ufffe", "").strip()
         checksums = _list_uncovered_images(page, text_page) if text else set()

@@ -30,7 +30,8 @@ _PAGE_HEADER_PATTERN = re.compile(rb"<(?:\w+:)?(?:odd|even|first)(Header|Footer)
 _HEADER_CODE_PATTERN = re.compile(r'&(?:(&)|"[^"]*"|K[\w+-]{6}|\d+|[A-Z])')
 
 
-def _replace_regional_formats(package: Package, content: bytes) -> bytes:
+def _replace_regional_formats(package: Package) -> bool:
+    """Return whether `package` had any."""
     styles = [
         style
         for part_name in package.list_related_parts(package.get_main_part_name(), "styles")
@@ -40,7 +41,7 @@ def _replace_regional_formats(package: Package, content: bytes) -> bytes:
     ]
     for style in styles:
         style.set("numFmtId", REGIONAL_FORMAT_IDS[style.get("numFmtId", "")])
-    return package.to_bytes(zipfile.ZIP_STORED) if styles else content
+    return bool(styles)
 
 
 def _format_value(value: object) -> str:
@@ -97,7 +98,8 @@ def _read_page_headers(sheet_xml: bytes) -> Iterator[str]:
 def read_workbook(programs: Programs, content: bytes) -> str:
     package = Package(content)
     formula_summary = summarize_formulas(package)
-    content = _replace_regional_formats(package, content)
+    if _replace_regional_formats(package) or not package.is_archive_plain():
+        content = package.to_bytes(zipfile.ZIP_STORED)
     if formula_summary.has_missing_values:
         content = convert_file(programs, content, XLSX, "xlsx", should_recalculate=True)
     workbook = CalamineWorkbook.from_filelike(BytesIO(content))

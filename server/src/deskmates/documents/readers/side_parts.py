@@ -8,6 +8,8 @@ LABELS_BY_KIND = {
     "comments": "Comment",
     "drawing": "Text box",
     "chart": "Chart",
+    "chartEx": "Chart",
+    "diagramData": "Diagram",
 }
 
 
@@ -17,7 +19,7 @@ def _read_runs(paragraph: Element) -> str:
     return (text or paragraph.text or "").strip()
 
 
-def _read_paragraphs(root: Element) -> list[str]:
+def read_paragraphs(root: Element) -> list[str]:
     lines = []
     # <text> is the body of a comment on a cell or a slide.
     for paragraph in root.iter("{*}p", "{*}text"):
@@ -37,7 +39,7 @@ def read_side_parts(package: Package, part_name: str, *kinds: str) -> list[str]:
             # A fallback repeats its sibling's text for older programs.
             for fallback in root.findall(".//{*}Fallback"):
                 fallback.clear()
-            lines += [f"[{LABELS_BY_KIND[kind]}] {text}" for text in _read_paragraphs(root)]
+            lines += [f"[{LABELS_BY_KIND[kind]}] {text}" for text in read_paragraphs(root)]
             if kind == "drawing":
-                lines += read_side_parts(package, related_name, "chart")
+                lines += read_side_parts(package, related_name, "chart", "chartEx", "diagramData")
     return list(dict.fromkeys(lines))

@@ -50,5 +50,5 @@ def read_document(content: bytes) -> str:
     package = Package(content)
     main_part_name = package.get_main_part_name()
     _simplify_markup(package.get_root(main_part_name))
-    side_lines = read_side_parts(package, main_part_name, "header", "footer", "comments")
+    side_lines = read_side_parts(package, main_part_name, "header", "footer", "comments", "chartEx")
     return "\n".join([render_package(package, "docx"), *side_lines])

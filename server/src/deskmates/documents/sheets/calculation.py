@@ -14,7 +14,9 @@ from deskmates.documents.office.libreoffice import convert_file
 from deskmates.documents.office.package import Element, Package, append_child, get_local_name, remove_element
 from deskmates.documents.office.workbook import iterate_formula_cells
 from deskmates.documents.programs import Programs
+from deskmates.documents.sheets.date_formats import apply_date_format
 from deskmates.documents.sheets.shifting import iterate_charts
+from deskmates.documents.sheets.styles import StyleSheet
 from deskmates.documents.sheets.worksheet import Worksheet, load_worksheets
 
 UNKNOWN_NAME_ERROR = "#NAME?"
@@ -44,7 +46,9 @@ def calculate_formulas(
     if not formula_cells:
         return []
     calculated_content = convert_file(programs, package.to_bytes(), XLSX, "xlsx", should_recalculate=True)
-    calculated_cells = _index_cells(load_worksheets(Package(calculated_content)))
+    calculated_package = Package(calculated_content)
+    calculated_cells = _index_cells(load_worksheets(calculated_package))
+    styles, calculated_styles = StyleSheet(package), StyleSheet(calculated_package)
     changed_cells: list[str] = []
     failed_cells: list[str] = []
     stale_cells = []
@@ -54,6 +58,8 @@ def calculate_formulas(
         value, value_type = calculated_cell.findtext("{*}v"), calculated_cell.get("t", "n")
         if value == UNKNOWN_NAME_ERROR and cell in written_cells:
             raise InvalidEditError(f"formula={formula.text!r} in {address} uses an unknown function or name")
+        if cell in written_cells:
+            apply_date_format(cell, styles, calculated_cell, calculated_styles)
         # The other cells of an array formula hold plain values, which are not replaced.
         if ":" in formula.get("ref", "") or (value == UNKNOWN_NAME_ERROR and cell.get("t") != "e"):
             stale_cells.append(address)

@@ -9,6 +9,7 @@ from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH, to_excel
 from deskmates.documents.edits import Cell, TypedCell
 from deskmates.documents.office.package import Element, Package, append_child
 from deskmates.documents.office.workbook import get_workbook_flag
+from deskmates.documents.sheets.date_formats import FORMATS_BY_KIND
 from deskmates.documents.sheets.formulas import normalize_formula
 from deskmates.documents.sheets.styles import StyleSheet
 from deskmates.documents.sheets.worksheet import Worksheet
@@ -64,6 +65,6 @@ class CellWriter:
             local_time = datetime.fromisoformat(value.date).replace(tzinfo=None)
             _write_number(cell, to_excel(local_time, self._epoch))  # type: ignore[no-untyped-call]
             if not number_format and not is_date_format(self.styles.get_number_format(style_index)):
-                number_format = "yyyy-mm-dd" if local_time.time() == time.min else "yyyy-mm-dd hh:mm"
+                number_format = FORMATS_BY_KIND["date" if local_time.time() == time.min else "datetime"]
         if number_format:
             cell.set("s", self.styles.derive_formatted_style(style_index, number_format))
