@@ -184,7 +184,25 @@ async def test_routine_follows_the_users_time_zone(user, agent):
 
     await user.patch("/me", {"timezone": "America/New_York"})
 
+    assert (await get_routine(user))["nextRunAt"] == "2027-01-08T14:00:00Z"
+
+
+async def test_daily_routine_is_not_repeated_after_westward_travel(user, agent):
+    routine = await create_routine(user, agent, rrule="FREQ=DAILY", startsAt="2027-01-01T09:00")
+    await run_routine(user, routine)
+
+    await user.patch("/me", {"timezone": "America/New_York"})
+
     assert (await get_routine(user))["nextRunAt"] == "2027-01-09T14:00:00Z"
+
+
+async def test_hourly_routine_continues_after_westward_travel(user, agent):
+    await user.patch("/me", {"timezone": "Asia/Tokyo"})
+    routine = await run_routine(user, await create_routine(user, agent, startsAt="2027-01-01T09:00"))
+
+    await user.patch("/me", {"timezone": "America/Los_Angeles"})
+
+    assert (await get_routine(user))["nextRunAt"] == routine["nextRunAt"]
 
 
 async def test_invalid_schedule_changes_nothing(user, agent):

@@ -1,3 +1,4 @@
+from datetime import datetime
 from itertools import islice
 from uuid import UUID
 
@@ -92,12 +93,25 @@ def delete_agent_routines(session: DatabaseSession, change: AgentDeleting) -> No
         delete_record(session, routine)
 
 
+def _move_next_run(
+    routine: Routine, next_run_at: datetime, timezone: str, current_time: datetime
+) -> datetime:
+    """Keep the local time of the next run, so that travel neither repeats nor skips a daily one.
+
+    A routine that has never run, or that would miss several runs as an hourly one does, continues at once.
+    """
+    moved_run_at = move_to_timezone(next_run_at, routine.timezone, timezone)
+    occurrences = Schedule(routine.rrule, routine.starts_at, timezone).iterate_occurrences(current_time)
+    earlier_runs = [occurrence for occurrence in islice(occurrences, 2) if occurrence < moved_run_at]
+    repeated_run_count = 0 if routine.last_run_at is None else 1
+    return earlier_runs[0] if len(earlier_runs) > repeated_run_count else moved_run_at
+
+
 def move_routines(session: DatabaseSession, change: TimezoneChanged) -> None:
-    """Keep the local time of each next run, so that travel neither repeats nor skips one."""
     for routine in session.exec(select(Routine).filter_by(user_id=change.user.id)).all():
         if routine.next_run_at:
-            routine.next_run_at = move_to_timezone(
-                routine.next_run_at, routine.timezone, change.user.timezone
+            routine.next_run_at = _move_next_run(
+                routine, routine.next_run_at, change.user.timezone, session.current_time
             )
         routine.timezone = change.user.timezone
         save_record(session, routine)
