@@ -186,3 +186,9 @@ async def test_deleting_the_agent_refunds_its_job(user, image_agent, image_api):
 
     assert (await user.delete(f"/agents/{image_agent['id']}")).status_code == 204
     assert await list_ledger(user) == REFUNDED_LEDGER
+
+
+async def test_default_rule_is_quoted_by_its_name(user):
+    quote = await user.get_json("/price", region="default")
+
+    assert (quote["region"], quote["coinsPerImage"]) == ("default", 5)

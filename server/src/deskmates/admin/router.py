@@ -7,12 +7,12 @@ from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
 
 from deskmates.admin import users
 from deskmates.admin.authentication import require_admin_token
-from deskmates.admin.schemas import AdminUserUpdate, PriceRegion, PriceRuleUpdate, UserQuery
+from deskmates.admin.schemas import AdminUserUpdate, PriceRuleUpdate, UserQuery
 from deskmates.core.pagination import Page, RecordPage
 from deskmates.core.resources import DatabaseDependency
 from deskmates.images import prices
 from deskmates.images.models import PriceRule
-from deskmates.images.schemas import PriceRulePublic
+from deskmates.images.schemas import PriceRegion, PriceRulePublic
 from deskmates.users.models import User
 from deskmates.users.schemas import Region, UserPublic
 

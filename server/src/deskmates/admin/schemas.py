@@ -1,5 +1,3 @@
-from typing import Literal
-
 from pydantic import Field
 
 from deskmates.core.schemas import InputModel, PatchModel, declare_optional
@@ -7,8 +5,6 @@ from deskmates.users.models import Tier
 from deskmates.users.schemas import Region
 
 MAX_COINS_PER_IMAGE = 1_000_000
-
-PriceRegion = Literal["default"] | Region
 
 
 class PriceRuleUpdate(InputModel):

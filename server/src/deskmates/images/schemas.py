@@ -6,9 +6,11 @@ from pydantic import BaseModel, Field, StringConstraints
 from deskmates.core.schemas import MAX_INTEGER, ApiModel, InputModel
 from deskmates.jobs.models import JobState
 from deskmates.tools.cards import Card
+from deskmates.users.schemas import Region
 
 MAX_PROMPT_LENGTH = 4_000
 
+PriceRegion = Literal["default"] | Region
 AspectRatio = Literal["square", "landscape", "portrait"]
 Prompt = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_PROMPT_LENGTH)]
 

@@ -13,6 +13,7 @@ TaskNotes = Annotated[str, Field(max_length=10_000)]
 
 
 class TaskCreate(RecordCreate):
+    agent_id: UUID | None = None
     title: TaskTitle
     notes: TaskNotes | None = None
     due: Instant | None = None

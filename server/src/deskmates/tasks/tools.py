@@ -47,8 +47,8 @@ def _build_result(task: Task, context: TurnContext) -> ToolResult:
 
 def create_task(session: DatabaseSession, context: TurnContext, arguments: CreateTaskArguments) -> ToolResult:
     due = arguments.due and convert_future_time(session, context, arguments.due)
-    payload = TaskCreate(title=arguments.title, notes=arguments.notes, due=due)
-    return _build_result(service.create_task(session, context.user_id, payload, context.agent_id), context)
+    payload = TaskCreate(agent_id=context.agent_id, title=arguments.title, notes=arguments.notes, due=due)
+    return _build_result(service.create_task(session, context.user_id, payload), context)
 
 
 def list_tasks(session: DatabaseSession, context: TurnContext, arguments: ListTasksArguments) -> ToolResult:
