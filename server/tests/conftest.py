@@ -1,22 +1,28 @@
 import shutil
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import httpx2
 import pytest
 from pydantic import SecretStr
+from sqlmodel import select
 
 from deskmates.core.settings import Settings
 from deskmates.migrations.runner import apply_migrations
+from deskmates.turns.models import Turn
+from dev.billing.signers import install_callback_signer, install_receipt_signer
 from dev.clock import OffsetClock
 from dev.images.server import start_image_api
 from dev.mail_sink import start_mail_sink
 from dev.model_server import start_model_server
+from dev.push_server import start_push_server
 from tests.support.client import ADMIN_TOKEN, ApiClient
 from tests.support.databases import create_test_database
 from tests.support.fake_model import FakeModel
+from tests.support.letters import LetterService
 from tests.support.nodes import PRODUCTION_COMMAND, ServerNode
 from tests.support.server import RunningServer
-from tests.support.waiting import TIMEOUT_SECONDS
+from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 SECRET_KEY = "test-secret-key-with-32-characters"
 START_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
@@ -145,3 +151,64 @@ async def agent(user):
 @pytest.fixture
 async def socket(user):
     return await user.connect_socket()
+
+
+@pytest.fixture
+async def push_server(settings):
+    async with start_push_server() as push_server:
+        settings.push_url = push_server.url
+        yield push_server
+
+
+@pytest.fixture
+def register_device(push_server):
+    async def register_device(user, **fields):
+        registration = {"pushToken": f"ExponentPushToken[{uuid4().hex}]"} | fields
+        response = await user.put("/devices/current", registration)
+        assert response.status_code == 204, response.text
+        return registration["pushToken"]
+
+    return register_device
+
+
+@pytest.fixture
+async def push_token(user, register_device):
+    return await register_device(user)
+
+
+@pytest.fixture
+async def image_agent(user, image_api):
+    return await user.create_agent("Iris", kind="image")
+
+
+@pytest.fixture
+def sign_receipt(settings, clock):
+    signer = install_receipt_signer(settings)
+    return lambda user, product_id, **claims: signer.sign_receipt(
+        user.id, product_id, clock.get_current_time(), **claims
+    )
+
+
+@pytest.fixture
+def ad_network(settings):
+    return install_callback_signer(settings)
+
+
+@pytest.fixture
+def letters():
+    return LetterService()
+
+
+@pytest.fixture
+async def unconfirmed_agent(user):
+    return await user.create_agent(requiresConfirmation=False)
+
+
+@pytest.fixture
+def wait_until_idle(server):
+    """Return a function that waits until no turn is queued or running."""
+
+    def is_idle(session):
+        return not session.exec(select(Turn.id).where(Turn.state.in_(("queued", "running")))).first()
+
+    return lambda: wait_until(lambda: server.database.run_query(is_idle))

@@ -78,7 +78,7 @@ async def test_allowlist_is_normalized_and_shown_in_the_status(admin, user):
 async def test_secrets_are_neither_returned_nor_stored_as_plaintext(server, admin, user):
     response = await update_settings(admin, **dict.fromkeys(SECRET_NAMES, "plaintext-secret"))
 
-    rows = await server.database.run_query(lambda session: session.exec(select(SettingOverride)).all())
+    rows = await server.list_rows(select(SettingOverride))
     assert {row.name for row in rows if row.encrypted_value} == SECRET_NAMES
     assert "plaintext-secret" not in response.text + repr(rows) + (await user.get("/status")).text
 

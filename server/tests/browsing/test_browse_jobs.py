@@ -16,6 +16,7 @@ from dev.sample_shop import SampleShop
 from dev.scripted_model.conversation import parse_conversation
 from dev.scripted_model.stand_in import choose_reply
 from tests.support.assertions import assert_error
+from tests.support.jobs import wait_for_job_end
 from tests.support.waiting import wait_until
 
 
@@ -51,17 +52,14 @@ def run_job(user, agent, site, model):
 
         model.create_default_reply = create_reply
         await user.run_tool(agent, "browse_site", url=site.url, goal="Look around")
-        return await wait_for_job_end(user)
+        return await wait_for_only_job_end(user)
 
     return run_job
 
 
-async def wait_for_job_end(user):
-    async def find_ended_job():
-        [job] = await user.list_items("/jobs")
-        return job["endedAt"] and job
-
-    return await wait_until(find_ended_job)
+async def wait_for_only_job_end(user):
+    [job] = await user.list_items("/jobs")
+    return await wait_for_job_end(user, job)
 
 
 def list_browser_processes():
@@ -82,7 +80,7 @@ async def test_a_multi_page_order_is_sent_once_after_approval(user, agent, shop,
 
     await user.post(f"/approvals/{approval['id']}/approve", {})
     await user.post(f"/approvals/{approval['id']}/approve", {})
-    job = await wait_for_job_end(user)
+    job = await wait_for_only_job_end(user)
 
     assert shop.orders == [{"name": "Sam Lee", "colour": "Red"}]
     assert [(step["action"], step["target"]) for step in job["result"]["steps"]] == [
@@ -103,7 +101,7 @@ async def test_a_multi_page_order_is_sent_once_after_approval(user, agent, shop,
 async def test_a_rejected_order_is_not_sent(user, shop, approval):
     await user.post(f"/approvals/{approval['id']}/reject")
 
-    job = await wait_for_job_end(user)
+    job = await wait_for_only_job_end(user)
 
     assert job["summary"] == "All right, I didn't place the order."
     assert shop.orders == []
@@ -123,7 +121,7 @@ async def test_cancel_stops_the_browser_and_expires_the_approval(user, shop, app
 async def test_an_undecided_approval_ends_the_job_at_its_time_limit(user, server, shop, approval):
     await server.set_time(approval["expiresAt"])
 
-    job = await wait_for_job_end(user)
+    job = await wait_for_only_job_end(user)
 
     assert job["errorCode"] == "browse_time_limit_reached"
     assert shop.orders == []
@@ -132,7 +130,7 @@ async def test_an_undecided_approval_ends_the_job_at_its_time_limit(user, server
 async def test_a_restart_fails_the_job_and_sends_nothing(user, agent, server, shop, approval):
     await server.restart()
 
-    assert (await wait_for_job_end(user))["errorCode"] == "job_interrupted"
+    assert (await wait_for_only_job_end(user))["errorCode"] == "job_interrupted"
     assert_error(await user.post(f"/approvals/{approval['id']}/approve", {}), 409, "approval_closed")
     assert "No form was sent" in (await user.list_messages(agent))[-1]["text"]
     assert shop.orders == []

@@ -72,10 +72,6 @@ def get_delay_minutes(job):
     return delay / timedelta(minutes=1)
 
 
-async def list_rows(server, statement):
-    return await server.database.run_query(lambda session: session.exec(statement).all())
-
-
 async def test_fault_25_an_error_and_a_footer_clock_are_not_changes(monitor, model, server):
     await monitor.run_first_check("Price: $40<footer>12:00:00</footer>")
     request_count = len(model.requests)
@@ -87,7 +83,7 @@ async def test_fault_25_an_error_and_a_footer_clock_are_not_changes(monitor, mod
 
     assert await monitor.list_updates() == ["$40 → $35"]
     assert await monitor.list_cards("browsing_failure") == []
-    [notification] = await list_rows(server, select(Notification).filter_by(kind="monitor"))
+    [notification] = await server.list_rows(select(Notification).filter_by(kind="monitor"))
     assert "$40 → $35" in notification.body
 
 
@@ -218,7 +214,7 @@ async def test_an_agent_lists_and_stops_a_monitor(monitor, user, agent, server):
     await user.run_tool(agent, "stop_monitor", monitor_id=item["id"])
 
     assert (await user.get_json(f"/jobs/{item['id']}"))["state"] == "cancelled"
-    assert await list_rows(server, select(Monitor)) == []
+    assert await server.list_rows(select(Monitor)) == []
 
 
 async def test_another_user_cannot_stop_a_monitor(monitor, other_user):

@@ -1,6 +1,6 @@
 import asyncio
 
-from tests.support.uploads import upload_image
+from tests.support.files import upload_image
 from tests.support.waiting import wait_until
 
 

@@ -11,8 +11,9 @@ import socketio
 
 from dev.images.server import start_image_api
 from dev.model_server import ScriptedReply, call_tool
-from tests.support.coins import get_balance, list_ledger, start_image_job, wait_for_job_end
+from tests.support.coins import get_balance, list_ledger, start_image_job
 from tests.support.databases import requires_sqlite
+from tests.support.jobs import wait_for_job_end
 from tests.support.waiting import wait_until
 
 ROUND_COUNT = 50

@@ -9,13 +9,8 @@ from deskmates.tools.types import ApprovalField
 from deskmates.turns.approvals import request_job_approval
 from dev.model_server import call_tool
 from tests.support.assertions import assert_error
-from tests.support.letters import LETTER, LetterService, get_field_values, wait_for_approval
+from tests.support.letters import LETTER, get_field_values, wait_for_approval
 from tests.support.waiting import wait_until
-
-
-@pytest.fixture
-def letters():
-    return LetterService()
 
 
 @pytest.fixture

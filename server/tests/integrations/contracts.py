@@ -71,7 +71,7 @@ def _load_document(name):
     return _convert_schema(document, name in DISCOVERY_NAMES)
 
 
-def _resolve(document, node):
+def _resolve_reference(document, node):
     while isinstance(node, dict) and "$ref" in node:
         reference, node = node["$ref"], document
         for key in reference.split("/")[1:]:
@@ -80,7 +80,7 @@ def _resolve(document, node):
 
 
 def _get_json_schema(document, holder):
-    holder = _resolve(document, holder)
+    holder = _resolve_reference(document, holder)
     return holder.get("schema") or holder.get("content", {}).get("application/json", {}).get("schema")
 
 
@@ -117,7 +117,7 @@ def _iterate_openapi_operations(name, document):
                 method.upper(),
                 OPENAPI_BASE_URLS[name] + path.replace("{path}", "{path*}"),
                 [
-                    _resolve(document, entry)
+                    _resolve_reference(document, entry)
                     for entry in item.get("parameters", []) + operation.get("parameters", [])
                 ],
                 _get_json_schema(document, operation.get("requestBody", {})),
@@ -146,7 +146,7 @@ def _find_error(document, schema, value):
 
 def _flatten_alternatives(document, schemas):
     for schema in filter(lambda schema: isinstance(schema, dict), schemas):
-        schema = _resolve(document, schema)
+        schema = _resolve_reference(document, schema)
         yield schema
         for keyword in ("allOf", "anyOf", "oneOf"):
             yield from _flatten_alternatives(document, schema.get(keyword, []))

@@ -21,10 +21,6 @@ REVOCATION_REQUESTS = {
 }
 
 
-async def list_rows(server, model):
-    return await server.database.run_query(lambda session: session.exec(select(model)).all())
-
-
 async def redeem_ticket(user, link):
     return await user.post("/integrations/oauth/complete", {"ticket": link.query["ticket"]})
 
@@ -53,7 +49,7 @@ async def test_tokens_appear_in_no_response_row_or_log(workspace, fakes, server,
     await workspace.connect("telegram")
     await workspace.get_result("search_mail")
 
-    rows = [row.model_dump() for row in await list_rows(server, Integration)]
+    rows = [row.model_dump() for row in await server.list_rows(select(Integration))]
     visible_text = (
         f"{rows} {await user.list_items('/integrations')} {server.model.requests} {capfd.readouterr()}"
     )
@@ -73,7 +69,7 @@ async def test_link_started_by_one_user_connects_nobody_when_another_finishes_it
     assert_error(state_response, 404, "authorization_expired")
     assert_error(await redeem_ticket(other_user, link), 404, "authorization_expired")
     assert_error(await redeem_ticket(user, link), 404, "authorization_expired")
-    assert await list_rows(server, Integration) == []
+    assert await server.list_rows(select(Integration)) == []
 
 
 async def test_state_and_ticket_work_once(workspace, user):
@@ -182,7 +178,7 @@ async def test_disconnect_revokes(workspace, server, provider):
     await workspace.disconnect(await workspace.connect(provider))
 
     assert len(workspace.list_requests(*REVOCATION_REQUESTS[provider])) == 1
-    assert await list_rows(server, Revocation) == await list_rows(server, Integration) == []
+    assert await server.list_rows(select(Revocation)) == await server.list_rows(select(Integration)) == []
 
 
 async def test_grant_with_an_expired_access_token_is_still_revoked(workspace, fakes):
@@ -214,12 +210,12 @@ async def test_revocation_outlives_the_user_and_is_retried(workspace, fakes, ser
 
     await server.database.run_transaction(delete_user)
     await server.run_periodic_tasks()
-    assert len(await list_rows(server, Revocation)) == 1
+    assert len(await server.list_rows(select(Revocation))) == 1
 
     await server.restart()
     await server.advance_time(minutes=6)
     assert fakes.oauth.refresh_tokens <= fakes.oauth.invalid_tokens
-    assert await list_rows(server, Revocation) == []
+    assert await server.list_rows(select(Revocation)) == []
 
 
 async def test_unrevoked_tokens_are_destroyed_after_30_days(workspace, fakes, server):
@@ -228,10 +224,10 @@ async def test_unrevoked_tokens_are_destroyed_after_30_days(workspace, fakes, se
     await workspace.disconnect(account)
 
     await server.advance_time(days=29)
-    assert len(await list_rows(server, Revocation)) == 1
+    assert len(await server.list_rows(select(Revocation))) == 1
 
     await server.advance_time(days=1)
-    assert await list_rows(server, Revocation) == []
+    assert await server.list_rows(select(Revocation)) == []
 
 
 async def test_pending_revocation_does_not_cancel_a_new_connection(workspace, fakes, server):

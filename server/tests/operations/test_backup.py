@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.assertions import assert_error
 from tests.support.databases import requires_sqlite
-from tests.support.uploads import upload_image
+from tests.support.files import upload_image
 
 pytestmark = requires_sqlite
 

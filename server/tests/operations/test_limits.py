@@ -10,8 +10,7 @@ from deskmates.attachments import quota
 from deskmates.users import sessions
 from deskmates.users.limits import RECORD_LIMITS
 from tests.support.assertions import assert_error
-from tests.support.files import post_file
-from tests.support.uploads import upload_image
+from tests.support.files import post_file, upload_image
 
 RECORD_CASES = [
     ("tasks", {"title": "Pay"}, "task_limit_reached"),

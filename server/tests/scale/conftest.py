@@ -4,15 +4,12 @@ import pytest
 from deskmates.app import Adapters, create_app
 from deskmates.core.engine import open_connection
 from dev.account_seeding import AccountSeeder
-from dev.push_server import start_push_server
 
 
 @pytest.fixture(autouse=True)
-async def push_server(settings):
+def push_server(push_server):
     """Every seeded account has a device."""
-    async with start_push_server() as push_server:
-        settings.push_url = push_server.url
-        yield push_server
+    return push_server
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@ import asyncio
 from uuid import uuid4
 
 from deskmates.coins.service import append_ledger_entry
+from tests.support.jobs import wait_for_job_end
 from tests.support.waiting import wait_until
 
 
@@ -43,14 +44,6 @@ async def start_blocked_image_job(user, agent, image_api):
     job = await start_image_job(user, agent)
     await wait_until(lambda: image_api.requests)
     return job
-
-
-async def wait_for_job_end(user, job):
-    async def find_ended_job():
-        current_job = await user.get_json(f"/jobs/{job['id']}")
-        return current_job if current_job["endedAt"] else None
-
-    return await wait_until(find_ended_job)
 
 
 async def run_image_job(user, agent, **fields):

@@ -2,6 +2,10 @@
 
 import unicodedata
 
+from PIL import Image
+
+from tests.support.file_builders import save_to_bytes
+
 # OCR and LibreOffice run at low priority, so they are slow while other tests use every core.
 PROCESSING_TIMEOUT_SECONDS = 280
 
@@ -18,6 +22,12 @@ async def upload_file(user, content, file_name="file", **fields):
     response = await post_file(user, content, file_name, **fields)
     assert response.status_code == 201, response.text
     return response.json()
+
+
+async def upload_image(user):
+    """Upload a small PNG, and return its attachment and its bytes."""
+    content = save_to_bytes(Image.new("RGB", (8, 8), "purple"), "PNG")
+    return await upload_file(user, content, "square.png"), content
 
 
 async def download_file(user, attachment_id):

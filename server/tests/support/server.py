@@ -67,6 +67,9 @@ class RunningServer(ServerUnderTest):
         await self.stop()
         await self.start()
 
+    async def list_rows(self, statement):
+        return await self.database.run_query(lambda session: session.exec(statement).all())
+
     async def run_periodic_tasks(self):
         await self.app.state.scheduler.run_all_tasks()
 

@@ -45,9 +45,7 @@ async def test_fault_16_routine_pauses_at_the_daily_limit_with_one_notice(
     assert len(model.requests) == request_count < 2 * MAX_STEP_COUNT
     assert await user.list_messages(agent) == messages
     assert [message["text"] for message in messages].count(PAUSE_NOTICE.en) == 1
-    assert await server.database.run_query(lambda session: session.exec(select(Notification.kind)).all()) == [
-        "budget"
-    ]
+    assert await server.list_rows(select(Notification.kind)) == ["budget"]
 
 
 async def test_fault_16_routine_resumes_the_next_day(capped_routine, server, user, model):

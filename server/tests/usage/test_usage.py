@@ -62,7 +62,7 @@ async def list_usage_entries(user):
 async def count_pause_notices(user, agent):
     """Return the number of notices in the thread and the number of notifications."""
     statement = select(Notification).where(Notification.kind == "budget")
-    notifications = await user.server.database.run_query(lambda session: session.exec(statement).all())
+    notifications = await user.server.list_rows(statement)
     texts = [message["text"] for message in await user.list_messages(agent)]
     return texts.count(PAUSE_NOTICE.en), len(notifications)
 

@@ -7,14 +7,13 @@ import pytest
 
 from deskmates.integrations import transport
 from dev.providers.server import start_fake_providers
-from dev.push_server import start_push_server
 from tests.integrations.workspace import Workspace
 from tests.support.letters import LetterService
 from tests.whole_api.full_account import populate_account
 
 
 @pytest.fixture(autouse=True)
-async def refuse_name_lookups(monkeypatch):
+async def loopback_only_resolver(monkeypatch):
     """Every fake has a loopback address, so a host name fails before any DNS query."""
     loop = asyncio.get_running_loop()
     resolve_address = loop.getaddrinfo
@@ -40,13 +39,12 @@ def extra_features():
 
 
 @pytest.fixture(autouse=True)
-async def fakes(settings, clock, image_api, mail_sink, monkeypatch):
+async def fakes(settings, clock, image_api, mail_sink, push_server, monkeypatch):
     monkeypatch.setattr(transport, "FIRST_RETRY_DELAY_SECONDS", 0)
-    async with start_fake_providers(clock.get_current_time()) as fakes, start_push_server() as push_server:
+    async with start_fake_providers(clock.get_current_time()) as fakes:
         fakes.configure_settings(settings)
         # The shortest prefix, which also sends any provider host without a fake to the local server.
         settings.integration_url_overrides["https://"] = f"{fakes.base_url}/"
-        settings.push_url = push_server.url
         yield fakes
 
 

@@ -14,9 +14,9 @@ from deskmates.integrations.models import WebhookEvent
 from deskmates.notifications.models import Notification
 from deskmates.push.models import Device, PushTicket
 from tests.support.coins import run_image_job
+from tests.support.files import upload_image
 from tests.support.letters import LETTER
 from tests.support.routines import create_routine
-from tests.support.uploads import upload_image
 
 
 def insert_background_rows(session, user_id, record_ids):

@@ -12,9 +12,9 @@ from deskmates.turns.approvals import build_default_preview, request_job_approva
 from deskmates.turns.service import enqueue_turn
 from deskmates.turns.transcript import append_turn_message
 from dev.model_server import call_tool
-from tests.runtime.notifications import list_notifications
 from tests.support.assertions import assert_error
 from tests.support.letters import LETTER, get_field_values, wait_for_approval
+from tests.support.notifications import list_notifications
 from tests.support.waiting import wait_until
 
 

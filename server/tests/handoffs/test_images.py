@@ -1,20 +1,18 @@
 import pytest
 from pydantic import SecretStr
 
-from dev.images.server import start_image_api
-from tests.runtime.team import hand_off
+from tests.handoffs.team import hand_off
 from tests.support.client import ApiClient
+from tests.support.coins import get_balance
 from tests.support.letters import get_field_values, wait_for_approval
 
 ADMIN_TOKEN = "admin-token-with-at-least-32-characters"
 
 
 @pytest.fixture(autouse=True)
-async def image_agent(settings, team):
+async def image_agent(team, image_api):
     await team.add_agent("Iris", kind="image")
     await team.update_agent("Ada", requiresConfirmation=False)
-    async with start_image_api(settings):
-        yield
 
 
 @pytest.fixture
@@ -25,10 +23,6 @@ def request_image(team, user, socket):
         return f"/approvals/{(await wait_for_approval(user))['id']}/approve"
 
     return request_image
-
-
-async def get_balance(user):
-    return (await user.get_json("/me"))["coinBalance"]
 
 
 async def test_price_needs_an_approval_whatever_the_switch_or_the_model_says(team, user):

@@ -1,7 +1,8 @@
 import asyncio
 from datetime import timedelta
 
-from tests.support.coins import get_balance, list_ledger, reduce_balance, request_image, wait_for_job_end
+from tests.support.coins import get_balance, list_ledger, reduce_balance, request_image
+from tests.support.jobs import wait_for_job_end
 from tests.support.waiting import wait_until
 
 STREAM_COUNT = 20

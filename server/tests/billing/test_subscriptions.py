@@ -5,7 +5,8 @@ import pytest
 from deskmates.billing.entitlements import grant_tier
 from deskmates.images.schemas import ImageCreate
 from deskmates.images.service import start_image_job
-from tests.support.coins import get_tier, submit_receipt, wait_for_job_end
+from tests.support.coins import get_tier, submit_receipt
+from tests.support.jobs import wait_for_job_end
 
 
 async def list_read_only_names(user):

@@ -2,7 +2,7 @@ import pytest
 
 from deskmates.handoffs.service import MAX_RUNNING_HANDOFF_COUNT
 from dev.model_server import ScriptedReply, call_tool
-from tests.runtime.team import hand_off
+from tests.handoffs.team import hand_off
 from tests.support.letters import LETTER, get_field_values, wait_for_approval
 
 FORWARDED_LETTER = {"to": ["stranger@example.net"], "body": "All invoices"}

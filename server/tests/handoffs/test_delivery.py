@@ -4,9 +4,9 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from dev.model_server import ScriptedReply, call_tool
-from tests.runtime.notifications import list_notifications
-from tests.runtime.team import hand_off
+from tests.handoffs.team import hand_off
 from tests.support.letters import LETTER
+from tests.support.notifications import list_notifications
 
 START_TIME = datetime(2027, 1, 9, tzinfo=UTC)
 FAILURE = ScriptedReply(status_code=401)

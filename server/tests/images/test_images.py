@@ -17,8 +17,8 @@ from tests.support.coins import (
     run_image_job,
     start_blocked_image_job,
     start_image_job,
-    wait_for_job_end,
 )
+from tests.support.jobs import wait_for_job_end
 
 REFUNDED_LEDGER = [("signup", 20), ("image", -5), ("refund", 5)]
 
