@@ -89,6 +89,14 @@ test('a running upload reports its progress', async () => {
   stalledRequests[0]?.onUploadProgress?.({ progress: 0.4 } as AxiosProgressEvent);
 
   expect(getActiveUploads(account).getState()[id]?.progress).toBe(0.4);
+});
+
+test('an upload has no limit on its total duration', async () => {
+  const { stalledRequests, queueFile } = await startUploader();
+
+  await queueFile('stalled.pdf');
+  await waitUntil(() => expect(stalledRequests).toHaveLength(1));
+
   expect(stalledRequests[0]?.timeout).toBe(0);
 });
 

@@ -44,13 +44,18 @@ async function openBrowseJob(fields: Partial<JobPublic>): Promise<JobPublic> {
   return job;
 }
 
-test('a monitor shows its interval and next check, and opens its page', async () => {
+test('a monitor shows its next check', async () => {
+  await openMonitor();
+
+  expect(screen.getByText('Next check: Thu, Jan 9, 2020, 9:00 AM')).toBeOnTheScreen();
+});
+
+test('a monitor opens its page', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openMonitor();
 
   await press('Below 35, shop.test · Every 2 hours');
 
-  expect(screen.getByText('Next check: Thu, Jan 9, 2020, 9:00 AM')).toBeOnTheScreen();
   expect(openUrl).toHaveBeenCalledWith(PAGE_URL);
 });
 

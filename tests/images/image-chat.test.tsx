@@ -138,15 +138,24 @@ test('shows a running job after a restart and cancels it', async () => {
   expect(screen.queryByText('Making your image…')).toBeNull();
 });
 
-test('says why an image failed and that the coins are back, and reuses its prompt', async () => {
+async function openFailedImage(): Promise<void> {
   const { app, agent } = await openImageChat();
   const card: ImageCard = { ...CARD, state: 'failed', errorCode: 'image_prompt_refused' };
   await applyChange(() => app.server.addMessage(agent.id, { role: 'agent', cards: [card] }));
+}
 
-  await press('Use this description again');
+test('says why an image failed and that the coins are back', async () => {
+  await openFailedImage();
 
   expect(screen.getByText(/doesn’t allow this description/)).toBeOnTheScreen();
   expect(screen.getByText('Your 5 coins are back in your balance.')).toBeOnTheScreen();
+});
+
+test('reuses the prompt of a failed image', async () => {
+  await openFailedImage();
+
+  await press('Use this description again');
+
   expect(screen.getByLabelText('Image description')).toHaveDisplayValue(PROMPT);
 });
 
