@@ -1,8 +1,8 @@
 import { buildAuthHeaders, createApiClient } from '@/services/api/client';
 import type { Services } from '@/services/device';
-import { createBackoff } from '@/services/sync/backoff';
 import { readUnrevokedTokens, writeUnrevokedTokens } from '@/storage/repositories/unrevoked-tokens';
 import { getErrorCode, logUnexpectedError } from '@/utils/app-error';
+import { createBackoff } from '@/utils/backoff';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 /** Ends signed-out sessions on the server, and with them their push devices, across app restarts. */

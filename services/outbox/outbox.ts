@@ -2,13 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import type { Account } from '@/services/account/account';
-import { createBackoff } from '@/services/sync/backoff';
 import {
   createOutboxRepository,
   type OutboxRepository,
   type StoredOutboxEntry,
 } from '@/storage/repositories/outbox-entries';
 import { getErrorCode, isTransientError, logUnexpectedError } from '@/utils/app-error';
+import { createBackoff } from '@/utils/backoff';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import {

@@ -4,10 +4,10 @@ import type { RecordDeletion, RecordVersion } from '@/stores/record-store';
 import type { ResponseBody } from '@/types/api';
 import type { AgentPublic, SyncPage } from '@/types/api.generated';
 import { getErrorCode, logUnexpectedError } from '@/utils/app-error';
+import { createBackoff } from '@/utils/backoff';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { applyServerChanges } from './apply-changes';
-import { createBackoff } from './backoff';
 
 type AgentPage = ResponseBody<'/agents', 'get'>;
 
