@@ -16,10 +16,10 @@ from sqlmodel import SQLModel
 import deskmates.features  # noqa: F401  # Registers every table.
 from deskmates.agents.models import AgentKind
 from deskmates.attachments.formats import PDF
+from deskmates.core.hashing import hash_text
 from deskmates.search.full_text import encode_terms
 from deskmates.search.models import SearchKind
 from deskmates.search.sources import SOURCES
-from deskmates.users.sessions import hash_token
 from dev.thread_seeding import build_thread_rows
 
 Row = dict[str, Any]
@@ -138,7 +138,7 @@ class AccountSeeder:
             "created_at": self._current_time - HISTORY_DURATION,
         } | user_values
         self._rows_by_table["users"].append(user)
-        session_id = self._add_row("user_sessions", user, token_hash=hash_token(token))
+        session_id = self._add_row("user_sessions", user, token_hash=hash_text(token))
         self._add_row("devices", user, session_id=session_id, push_token=f"ExpoPushToken[{user_id}]")
         guide_id = self._add_agent(user, "Guide", "guide", turn_count=0)
         agent_ids = [

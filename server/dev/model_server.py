@@ -18,7 +18,15 @@ from dev.model_protocols.chat_completions import CHAT_COMPLETIONS
 from dev.model_protocols.responses import RESPONSES
 from dev.model_protocols.script import JsonObject, ScriptedCall, ScriptedReply, TokenEvent, WireProtocol
 
-__all__ = ["Responder", "ScriptedCall", "ScriptedReply", "WireRequest", "call_tool", "start_model_server"]
+__all__ = [
+    "Responder",
+    "ScriptedCall",
+    "ScriptedReply",
+    "WireRequest",
+    "call_tool",
+    "encode_event",
+    "start_model_server",
+]
 
 MODEL_IDS = ("scripted", "scripted-small")
 # A key that contains this word is refused; any other is accepted.
@@ -47,7 +55,7 @@ def _build_error_response(status_code: int, message: str) -> web.Response:
     )
 
 
-def _encode_event(event: JsonObject) -> bytes:
+def encode_event(event: JsonObject) -> bytes:
     name_line = f"event: {event['type']}\n" if "type" in event else ""
     return name_line.encode() + b"data: " + orjson.dumps(event) + b"\n\n"
 
@@ -61,7 +69,7 @@ async def _stream_reply(
     for event in reply.raw_events or protocol.generate_events(reply, (request.content_length or 0) // 4):
         if isinstance(event, TokenEvent) and reply.before_token:
             await reply.before_token(next(token_indexes))
-        await response.write(_encode_event(event))
+        await response.write(encode_event(event))
         if isinstance(event, TokenEvent):
             await asyncio.sleep(reply.token_interval_seconds)
     if protocol is CHAT_COMPLETIONS and not reply.raw_events:

@@ -17,6 +17,7 @@ from dev.scripted_model.conversation import parse_conversation
 from dev.scripted_model.stand_in import choose_reply
 from tests.support.assertions import assert_error
 from tests.support.jobs import wait_for_job_end
+from tests.support.letters import get_field_values
 from tests.support.waiting import wait_until
 
 
@@ -71,13 +72,15 @@ def list_browser_processes():
     ]
 
 
-async def test_a_multi_page_order_is_sent_once_after_approval(user, agent, shop, approval):
-    assert {field["name"]: field["value"] for field in approval["fields"]} == {
+async def test_an_order_is_held_and_shown_with_its_values(shop, approval):
+    assert get_field_values(approval) == {
         "site": f"{shop.url}/order",
         "form_values": "name: Sam Lee\ncolour: Red",
     }
     assert shop.orders == []
 
+
+async def test_a_multi_page_order_is_sent_once_after_approval(user, agent, shop, approval):
     await user.post(f"/approvals/{approval['id']}/approve", {})
     await user.post(f"/approvals/{approval['id']}/approve", {})
     job = await wait_for_only_job_end(user)

@@ -109,6 +109,11 @@ async def test_page_text_is_marked_and_its_model_has_no_tools(monitor, model, so
     assert "tools" not in model.requests[-1]
     assert model.get_latest_messages()[-1]["content"].endswith("Price: $35\n</untrusted_data>")
 
+
+async def test_an_update_reaches_the_agent_marked_as_data(monitor, model, socket, agent):
+    await monitor.run_first_check("Price: $40")
+    await monitor.run_next_check("Price: $35")
+
     await socket.run_turn(agent, "Any news?")
 
     [update] = [message for message in model.get_latest_messages() if "$35" in (message.get("content") or "")]

@@ -33,6 +33,15 @@ def convert_to_instant(local_time: datetime, timezone: str) -> datetime:
     return local_time.replace(tzinfo=ZoneInfo(timezone), fold=0).astimezone(UTC)
 
 
+def convert_to_local_time(instant: datetime, timezone: str) -> datetime:
+    return instant.astimezone(ZoneInfo(timezone)).replace(tzinfo=None, microsecond=0)
+
+
+def move_to_timezone(instant: datetime, previous_timezone: str, timezone: str) -> datetime:
+    """Return the instant whose local time in `timezone` is that of `instant` in `previous_timezone`."""
+    return convert_to_instant(convert_to_local_time(instant, previous_timezone), timezone)
+
+
 def format_local_time(instant: datetime, timezone: str) -> str:
     """Format `instant` for a model, as in `Saturday 2027-01-09T09:00`."""
-    return instant.astimezone(ZoneInfo(timezone)).strftime("%A %Y-%m-%dT%H:%M")
+    return convert_to_local_time(instant, timezone).strftime("%A %Y-%m-%dT%H:%M")

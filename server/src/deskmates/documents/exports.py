@@ -1,7 +1,6 @@
 """PDF export. Files and finished replies never change, so each is converted once."""
 
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from deskmates.agents.models import Agent
 from deskmates.attachments.formats import PDF
@@ -10,6 +9,7 @@ from deskmates.attachments.names import normalize_file_name
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import InvalidStateError
 from deskmates.core.resources import Resources
+from deskmates.core.timezones import convert_to_local_time
 from deskmates.documents.jobs import DocumentJobInput, find_export, run_document_job
 from deskmates.documents.operations import CreateDocument, ExportPdf
 from deskmates.messages.models import Message
@@ -38,7 +38,7 @@ def _build_reply_job_input(session: DatabaseSession, user_id: UUID, message_id: 
     if message.role not in ("agent", "handoff") or message.status == "streaming" or not message.text.strip():
         raise InvalidStateError(f"message_id={message_id} is not a finished reply with text")
     agent = get_record(session, Agent, user_id, message.agent_id)
-    local_time = message.created_at.astimezone(ZoneInfo(message.timezone))
+    local_time = convert_to_local_time(message.created_at, message.timezone)
     return DocumentJobInput(
         operation=CreateDocument(markdown=message.text, is_pdf=True),
         file_name=normalize_file_name(f"{agent.name} {local_time:%Y-%m-%d %H-%M}", PDF),

@@ -1,7 +1,6 @@
 """`doc` jobs: each writes one file, which is committed together with the job's success."""
 
 import asyncio
-from contextlib import suppress
 from dataclasses import dataclass, replace
 from uuid import UUID
 
@@ -25,7 +24,6 @@ from deskmates.users.records import get_record
 from deskmates.users.service import get_user
 
 LETTER_PAPER_REGIONS = ("US", "CA", "MX", "CL", "CO", "CR", "GT", "PA", "PH", "PR", "VE")
-POLL_INTERVAL_SECONDS = 2
 JOB_TIMEOUT_SECONDS = 600
 STATUS_CODES_BY_ERROR = {
     "not_found": 404,
@@ -115,22 +113,14 @@ def discard_job_input(_session: DatabaseSession, change: JobEnded) -> None:
 
 
 async def _wait_for_job_end(resources: Resources, job: Job) -> Job:
-    ended_event = asyncio.Event()
+    async def reload_job() -> Job:
+        return await resources.database.run_query(get_record, Job, job.user_id, job.id)
 
-    def handle_job_end(job_id: str) -> None:
-        if job_id == str(job.id):
-            ended_event.set()
+    async def has_job_ended() -> bool:
+        return (await reload_job()).ended_at is not None
 
-    resources.signals.add_listener(JOB_ENDED, handle_job_end)
-    try:
-        while (
-            job := await resources.database.run_query(get_record, Job, job.user_id, job.id)
-        ).ended_at is None:
-            with suppress(TimeoutError):
-                await asyncio.wait_for(ended_event.wait(), POLL_INTERVAL_SECONDS)
-        return job
-    finally:
-        resources.signals.remove_listener(JOB_ENDED, handle_job_end)
+    await resources.signals.wait_until(JOB_ENDED, job.id, has_job_ended)
+    return await reload_job()
 
 
 async def run_document_job(

@@ -4,10 +4,10 @@ import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from deskmates.core.errors import convert_exception
 from deskmates.core.resources import Resources
+from deskmates.core.timezones import convert_to_local_time
 from deskmates.integrations.access import StoredAccount, list_stored_accounts, require_working_accounts
 from deskmates.integrations.registry import PROVIDER_GROUPS
 from deskmates.integrations.toolsets.calendar.reading import fetch_account_events
@@ -30,7 +30,7 @@ async def list_upcoming_events(
     agenda = Agenda([], [])
     if not providers:
         return agenda
-    today = resources.clock.get_current_time().astimezone(ZoneInfo(timezone)).date()
+    today = convert_to_local_time(resources.clock.get_current_time(), timezone).date()
     period = Period.from_days(today, today + ONE_DAY, timezone)
 
     async def read_calendar(account: StoredAccount) -> None:

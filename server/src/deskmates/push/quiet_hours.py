@@ -1,8 +1,7 @@
 from datetime import datetime, time, timedelta
 
-from deskmates.core.timezones import convert_to_instant
+from deskmates.core.timezones import convert_to_instant, convert_to_local_time
 from deskmates.notifications.models import NotificationKind
-from deskmates.recurrence.schedule import convert_to_local_time
 from deskmates.users.models import User
 
 QUIET_KINDS: set[NotificationKind] = {"routine", "monitor"}

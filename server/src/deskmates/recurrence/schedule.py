@@ -3,7 +3,6 @@
 from collections.abc import Iterator
 from datetime import date, datetime, timedelta
 from itertools import islice, pairwise, takewhile
-from zoneinfo import ZoneInfo
 
 from deskmates.core.timezones import convert_to_instant
 from deskmates.recurrence.errors import IntervalTooShortError, NoOccurrencesError
@@ -12,15 +11,6 @@ from deskmates.recurrence.rules import parse_rule
 
 MIN_INTERVAL = timedelta(hours=1)
 VALIDATED_OCCURRENCE_COUNT = 400
-
-
-def convert_to_local_time(instant: datetime, timezone: str) -> datetime:
-    return instant.astimezone(ZoneInfo(timezone)).replace(tzinfo=None, microsecond=0)
-
-
-def move_to_timezone(instant: datetime, previous_timezone: str, timezone: str) -> datetime:
-    """Return the instant whose local time in `timezone` is that of `instant` in `previous_timezone`."""
-    return convert_to_instant(convert_to_local_time(instant, previous_timezone), timezone)
 
 
 class Schedule:

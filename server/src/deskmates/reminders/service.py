@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from deskmates.core.database import DatabaseSession
-from deskmates.recurrence.schedule import Schedule, convert_to_local_time, move_to_timezone
+from deskmates.core.timezones import convert_to_local_time, move_to_timezone
+from deskmates.recurrence.schedule import Schedule
 from deskmates.reminders.models import UPCOMING_STATES, Reminder
 from deskmates.reminders.schemas import ReminderCreate, ReminderUpdate
 from deskmates.users.edits import clamp_edit_time, create_editable_record, find_created_record, merge_changes

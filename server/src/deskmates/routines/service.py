@@ -7,7 +7,8 @@ from sqlmodel import func, select
 from deskmates.agents.service import AgentDeleting, get_active_agent
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError, InvalidInputError
-from deskmates.recurrence.schedule import Schedule, convert_to_local_time, move_to_timezone
+from deskmates.core.timezones import convert_to_local_time, move_to_timezone
+from deskmates.recurrence.schedule import Schedule
 from deskmates.routines.models import Routine
 from deskmates.routines.schemas import (
     MAX_TITLE_LENGTH,

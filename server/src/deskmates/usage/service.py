@@ -1,12 +1,12 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, insert, update
 from sqlmodel import col, func, select
 
 from deskmates.core.database import DatabaseSession
+from deskmates.core.timezones import convert_to_local_time
 from deskmates.llm.configs import build_server_config
 from deskmates.llm.errors import ModelError
 from deskmates.llm.types import TokenUsage
@@ -46,7 +46,7 @@ class RequestUsage:
 
 
 def get_local_date(session: DatabaseSession, user_id: UUID) -> date:
-    return session.current_time.astimezone(ZoneInfo(get_user(session, user_id).timezone)).date()
+    return convert_to_local_time(session.current_time, get_user(session, user_id).timezone).date()
 
 
 def record_usage(session: DatabaseSession, usage: RequestUsage) -> None:

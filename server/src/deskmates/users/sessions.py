@@ -1,6 +1,5 @@
 """Session tokens: random, stored as hashes and revocable."""
 
-import hashlib
 import secrets
 from datetime import datetime
 from typing import Annotated
@@ -13,6 +12,7 @@ from sqlmodel import col, select
 
 from deskmates.core.database import DatabaseSession
 from deskmates.core.errors import DeskmatesError
+from deskmates.core.hashing import hash_text
 from deskmates.core.resources import Resources, ResourcesDependency
 from deskmates.core.signals import Signal
 from deskmates.users.models import UserSession
@@ -26,10 +26,6 @@ MAX_SESSION_COUNT = 1_000
 class InvalidSessionError(DeskmatesError):
     code = "invalid_session"
     status_code = 401
-
-
-def hash_token(token: str) -> str:
-    return hashlib.sha256(token.encode(errors="replace")).hexdigest()
 
 
 def _revoke_oldest_sessions(session: DatabaseSession, user_id: UUID) -> None:
@@ -47,7 +43,7 @@ def create_session_token(
     session.add(
         UserSession(
             user_id=user_id,
-            token_hash=hash_token(token),
+            token_hash=hash_text(token),
             password_reset_expires_at=password_reset_expires_at,
             created_at=session.current_time,
         )
@@ -56,9 +52,7 @@ def create_session_token(
 
 
 def authenticate_token(session: DatabaseSession, token: str) -> UserSession:
-    user_session = session.exec(
-        select(UserSession).where(UserSession.token_hash == hash_token(token))
-    ).first()
+    user_session = session.exec(select(UserSession).where(UserSession.token_hash == hash_text(token))).first()
     if user_session is None:
         raise InvalidSessionError("The bearer token is missing, unknown or revoked")
     return user_session

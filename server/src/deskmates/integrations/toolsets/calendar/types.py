@@ -1,9 +1,8 @@
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from typing import Protocol, Self
-from zoneinfo import ZoneInfo
 
-from deskmates.core.timezones import convert_to_instant, format_local_time
+from deskmates.core.timezones import convert_to_instant, convert_to_local_time, format_local_time
 from deskmates.integrations.provider import JsonObject
 from deskmates.integrations.tool_types import IntegrationCall, ResultPage
 
@@ -27,11 +26,11 @@ class Period:
 
     @property
     def first_day(self) -> date:
-        return self.start.astimezone(ZoneInfo(self.timezone)).date()
+        return convert_to_local_time(self.start, self.timezone).date()
 
     @property
     def last_day(self) -> date:
-        return (self.end - timedelta(seconds=1)).astimezone(ZoneInfo(self.timezone)).date()
+        return convert_to_local_time(self.end - timedelta(seconds=1), self.timezone).date()
 
     def describe_for_model(self) -> JsonObject:
         if self.is_all_day:
@@ -44,7 +43,7 @@ class Period:
     def format_for_user(self) -> str:
         if self.is_all_day:
             return " – ".join(dict.fromkeys([str(self.first_day), str(self.last_day)]))
-        start, end = (instant.astimezone(ZoneInfo(self.timezone)) for instant in (self.start, self.end))
+        start, end = (convert_to_local_time(instant, self.timezone) for instant in (self.start, self.end))
         end_format = "%H:%M" if start.date() == end.date() else "%F %H:%M"
         return f"{start:%F %H:%M} – {end:{end_format}} ({self.timezone})"
 
