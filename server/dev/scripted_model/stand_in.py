@@ -9,14 +9,15 @@ from fastapi import APIRouter
 from deskmates.core.settings import Settings
 from dev.model_server import ScriptedReply, start_model_server
 from dev.scripted_model.conversation import Conversation, parse_conversation
-from dev.scripted_model.intents import INTENTS
+from dev.scripted_model.intents import EXAMPLES, INTENTS
+from dev.scripted_model.wording import normalize_request
 
 TOKEN_INTERVAL_SECONDS = 0.02
 VENDOR_URL_SETTINGS = {"openai_base_url", "anthropic_base_url", "gemini_base_url"}
 
 INTRODUCTION = (
     "I'm a **scripted stand-in**, not a real model. Put a model key in `server/.env` to use a real one. "
-    "Until then I understand requests like these:\n"
+    "Until then I understand English requests like these:\n"
 )
 
 
@@ -24,12 +25,11 @@ def choose_reply(conversation: Conversation) -> ScriptedReply:
     latest_result = conversation.tool_results[-1] if conversation.tool_results else None
     if isinstance(latest_result, dict) and "error" in latest_result:
         return ScriptedReply(f"That didn't work: {latest_result['error']['message']}")
+    conversation = replace(conversation, text=normalize_request(conversation.text))
     for intent in INTENTS:
         if match := re.search(intent.pattern, conversation.text, re.IGNORECASE | re.DOTALL):
             return intent.create_reply(match, conversation)
-    return ScriptedReply(
-        "\n".join([INTRODUCTION, *(f"- {intent.example}" for intent in INTENTS if intent.example)])
-    )
+    return ScriptedReply("\n".join([INTRODUCTION, *(f"- {example}" for example in EXAMPLES)]))
 
 
 def _create_reply(body: dict[str, Any]) -> ScriptedReply:

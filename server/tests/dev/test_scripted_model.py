@@ -1,7 +1,11 @@
+import re
+
 import pytest
 
 from dev.scripted_model.conversation import parse_conversation
+from dev.scripted_model.intents import INTENTS
 from dev.scripted_model.stand_in import choose_reply
+from dev.scripted_model.wording import read_suggestions
 
 
 def get_reply(text):
@@ -32,3 +36,30 @@ def test_reminder_wordings(text, expected_text, expected_fire_at):
 
 def test_unknown_request_discloses_the_stand_in():
     assert "scripted stand-in" in get_reply("What is the capital of Peru?").text
+
+
+@pytest.mark.parametrize("language", ["en", "es", "zh"])
+@pytest.mark.parametrize("template", ["assistant", "inbox", "researcher", "bookkeeper"])
+def test_suggested_requests_are_understood(language, template):
+    requests = read_suggestions(language)[template].values()
+
+    assert [text for text in requests if "scripted stand-in" in get_reply(text).text] == []
+
+
+@pytest.mark.parametrize("example", [intent.example for intent in INTENTS if intent.example])
+def test_example_selects_its_own_intent(example):
+    selected_intent = next(intent for intent in INTENTS if re.search(intent.pattern, example, re.IGNORECASE))
+
+    assert selected_intent.example == example
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Could you please summarise this contract?",
+        "Add taxi 25 to the budget sheet",
+        "Update the sheet: add a row for Taxi 25",
+    ],
+)
+def test_request_about_a_file_asks_for_one(text):
+    assert get_reply(text).text.startswith("Attach a file first")

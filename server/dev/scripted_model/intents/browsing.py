@@ -8,6 +8,7 @@ from dev.sample_shop import DEVELOPMENT_SHOP
 from dev.scripted_model.conversation import Conversation, Intent
 
 SITE = r"(?P<site>https?://[^\s,]+|sample shop|(?<![\w@.-])[\w.-]+\.(?:com|org|net|test)\b[^\s,]*)"
+WATCH_VERB = r"^(?:watch|monitor|track|keep an eye on|(?:tell me|let me know) (?:when|if))\b"
 REMOVED_LINE_PATTERN = re.compile(r"^-\S.*", re.MULTILINE)
 QUOTED_LINE_COUNT = 6
 
@@ -22,6 +23,13 @@ def monitor_page(match: re.Match[str], conversation: Conversation) -> ScriptedRe
     condition = re.search(r"\b(?:when|if) (.+)", conversation.text)
     condition_text = condition[1].capitalize() if condition else "The price changes"
     return call_tool("monitor_page", url=_get_url(match), condition=condition_text, interval_minutes=15)
+
+
+def request_page_link(_match: re.Match[str], _conversation: Conversation) -> ScriptedReply:
+    return ScriptedReply(
+        "Which page? Include its link, or try "
+        '"Watch the sample shop and tell me when the price drops below 35".'
+    )
 
 
 def list_monitors(_match: re.Match[str], conversation: Conversation) -> ScriptedReply:
@@ -96,13 +104,14 @@ BROWSING_INTENTS = [
         evaluate_price,
     ),
     Intent("", r"^Browsing goal: (?P<goal>[^\n]*)", operate_browser),
-    Intent("Stop watching", r"^stop (?:watching|monitoring)", stop_monitors),
-    Intent("What are you watching?", r"^what are you (?:watching|monitoring)|my monitors", list_monitors),
     Intent(
         "Watch the sample shop and tell me when the price drops below 35",
-        rf"^(?:please |can you )?(?:watch|monitor|tell me when)\b.*?{SITE}",
+        rf"{WATCH_VERB}.*?{SITE}",
         monitor_page,
     ),
+    Intent("", rf"{WATCH_VERB}.*\b(?:price|page|site)\b", request_page_link),
+    Intent("What are you watching?", r"^what are you (?:watching|monitoring)|my monitors", list_monitors),
+    Intent("Stop watching", r"^stop (?:watching|monitoring)", stop_monitors),
     Intent(
         "Order a red kettle from the sample shop for Sam Lee",
         rf"^(?:order|buy|browse|fill|take a screenshot)\b.*?{SITE}",

@@ -100,17 +100,38 @@ def add_row(match: re.Match[str], conversation: Conversation) -> ScriptedReply:
     return _call_on_latest_file(conversation, "update_spreadsheet", edits=[edit])
 
 
+def record_receipt(_match: re.Match[str], conversation: Conversation) -> ScriptedReply:
+    if not conversation.tool_results:
+        return _call_on_latest_file(conversation, "read_file")
+    if len(conversation.tool_results) > 1:
+        return ScriptedReply("I've recorded it in this spreadsheet.")
+    text = conversation.tool_results[0]["text"]
+    amounts = [float(amount) for amount in re.findall(r"\d+\.\d\d\b", text)]
+    if not amounts:
+        return ScriptedReply("I can't read an amount in that file.")
+    vendor = next(line for line in text.splitlines() if line and not line.startswith("["))
+    rows = [["From", "Amount"], [vendor, {"number": max(amounts), "format": AMOUNT_FORMAT}]]
+    return call_tool("create_spreadsheet", file_name="Receipts", sheets=[{"name": "Receipts", "rows": rows}])
+
+
+def create_comparison(_match: re.Match[str], conversation: Conversation) -> ScriptedReply:
+    if conversation.tool_results:
+        return ScriptedReply("Here is a sheet to fill in with their quotes.")
+    rows = [["Supplier", "Price", "Delivery time", "Notes"], *([f"Supplier {letter}"] for letter in "ABC")]
+    return call_tool("create_spreadsheet", file_name="Suppliers", sheets=[{"name": "Quotes", "rows": rows}])
+
+
 CREATION_VERB = r"^(?:write|create|make|draft)(?: me)? an? (?:\w+ )?"
-FILE_NOUN = r"(?:file|document|attachment|docx|pdf|photo|spreadsheet|presentation)"
+FILE_NOUN = r"(?:file|document|attachment|docx|pdf|photo|spreadsheet|presentation|contract|invoice|report)"
 
 DOCUMENT_INTENTS = [
     Intent(
         "Summarise this file",
-        rf"^(?:please |give me a )?summar(?:i[sz]e|y)(?: of)?"
+        rf"^(?:give me a )?summar(?:i[sz]e|y)(?: of)?"
         rf"(?:(?: this| it)?\W*$| (?:\w+ ){{0,2}}{FILE_NOUN}\b)",
         summarize_file,
     ),
-    Intent("Export it to PDF", r"^(?:please |now )?(?:export|convert|save)\b.*\bpdf\b", export_pdf),
+    Intent("Export it to PDF", r"^(?:export|convert|save)\b.*\bpdf\b", export_pdf),
     Intent(
         "Write a document about the spring offsite",
         rf"{CREATION_VERB}(?:document|docx)(?: (?:about|on|for) (?P<topic>.+))?\W*$",
@@ -121,8 +142,15 @@ DOCUMENT_INTENTS = [
         r"^(?:replace|change) (?P<old>.+?) (?:with|to) (?P<new>.+?) in (?:the|this) (?:document|file)",
         update_document,
     ),
-    Intent("Make a budget spreadsheet", rf"{CREATION_VERB}(?:spreadsheet|workbook)\W*$", create_spreadsheet),
     Intent(
-        "Add a row for Coffee 12", r"^add a row for (?P<item>.+?),? (?P<amount>\d+(?:\.\d+)?)\W*$", add_row
+        "Make a budget spreadsheet", rf"{CREATION_VERB}(?:spreadsheet|sheet|workbook)\b", create_spreadsheet
     ),
+    Intent(
+        "Add a row for Coffee 12",
+        r"^(?=.*(?:a row|sheet|budget))(?:update .*?)?add (?!a (?:task|note|reminder))(?:a row for )?"
+        r"(?P<item>.+?),? (?:for )?[$€£]?(?P<amount>\d+(?:\.\d+)?)(?: to (?:the|my) [\w ]+)?\W*$",
+        add_row,
+    ),
+    Intent("Record this receipt", r"^(?:record|log) (?:this|the|my) (?:receipt|invoice)", record_receipt),
+    Intent("Compare three suppliers", r"^(?:help me )?compare (?:\w+ )?suppliers", create_comparison),
 ]

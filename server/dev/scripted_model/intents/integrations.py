@@ -9,6 +9,7 @@ from dev.model_server import ScriptedReply, call_tool
 from dev.scripted_model.conversation import Conversation, Intent
 from dev.scripted_model.dates import describe_local_time, split_local_time
 
+DEFAULT_REPLY = "Thanks for your mail. I'll get back to you tomorrow."
 # The tool that gives an overview of each service, and the field of its items to show.
 OVERVIEWS = {
     "google_drive": ("search_drive", "name"),
@@ -90,12 +91,13 @@ def send_mail(match: re.Match[str], conversation: Conversation) -> ScriptedReply
 
 def reply_to_mail(match: re.Match[str], conversation: Conversation) -> ScriptedReply:
     if not conversation.tool_results:
-        return _call_service_tool(conversation, "mail", "search_mail", sender=match["sender"])
+        criteria = {"sender": match["sender"]} if match["sender"] else {}
+        return _call_service_tool(conversation, "mail", "search_mail", **criteria)
     if len(conversation.tool_results) > 1:
         return ScriptedReply("Sent.")
     if not (mails := conversation.tool_results[0]["items"]):
-        return ScriptedReply(f"I found no mail from {match['sender']}.")
-    return call_tool("send_mail", reply_to_message_id=mails[0]["id"], body=match["body"])
+        return ScriptedReply("I found no mail to reply to.")
+    return call_tool("send_mail", reply_to_message_id=mails[0]["id"], body=match["body"] or DEFAULT_REPLY)
 
 
 def post_to_channel(match: re.Match[str], conversation: Conversation) -> ScriptedReply:
@@ -123,7 +125,8 @@ INTEGRATION_INTENTS = [
     ),
     Intent(
         "Reply to Maya: Friday works",
-        r"^reply to (?P<sender>[\w@. ]+?)(?::| that| saying) (?P<body>.+)",
+        r"^reply to (?P<sender>[\w@. ]+?)(?::| that| saying) (?P<body>.+)"
+        r"|^(?:(?:draft|write) a )?reply to (?:my|the) (?:latest|last) e?-?mail",
         reply_to_mail,
     ),
     Intent(
