@@ -3,7 +3,7 @@
 from deskmates.accounts.router import router as accounts_router
 from deskmates.admin.feature import create_admin_feature
 from deskmates.agents.router import router as agents_router
-from deskmates.agents.service import AgentDeleting
+from deskmates.agents.service import AgentDeleting, translate_guide_name
 from deskmates.billing.feature import create_billing_feature
 from deskmates.browsing.feature import create_browsing_feature
 from deskmates.coins.router import router as coins_router
@@ -42,6 +42,7 @@ from deskmates.turns.model_access import ModelAccess
 from deskmates.turns.router import router as turns_router
 from deskmates.usage.router import router as usage_router
 from deskmates.users.router import router as users_router
+from deskmates.users.service import LanguageChanged
 
 
 def _create_base_feature() -> Feature:
@@ -60,6 +61,7 @@ def _create_base_feature() -> Feature:
         ],
         hooks=[
             Hook(AgentDeleting, cancel_agent_jobs),
+            Hook(LanguageChanged, translate_guide_name),
             *TURN_HOOKS,
         ],
     )

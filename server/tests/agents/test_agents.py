@@ -88,6 +88,12 @@ async def test_guide_cannot_be_deleted(user):
     assert_error(await user.delete(f"/agents/{guide['id']}"), 403, "guide_protected")
 
 
+async def test_guide_name_follows_the_language(user):
+    await user.patch("/me", {"language": "es"})
+
+    assert (await user.get_guide())["name"] == "Guía"
+
+
 async def test_guide_cannot_be_archived(user):
     guide = await user.get_guide()
 

@@ -13,7 +13,7 @@ from deskmates.users.edits import find_created_record
 from deskmates.users.limits import check_record_limit
 from deskmates.users.models import Tier, User
 from deskmates.users.records import delete_record, get_record, save_record
-from deskmates.users.service import allocate_revision, get_user
+from deskmates.users.service import LanguageChanged, allocate_revision, get_user
 
 GUIDE_NAME = LocalizedText(en="Guide", es="Guía", zh="向导")
 GUIDE_EDITABLE_FIELDS = {"tts_voice"}
@@ -86,6 +86,12 @@ def create_guide_agent(session: DatabaseSession, user: User) -> None:
     save_record(
         session, Agent(user_id=user.id, name=name, kind="guide", icon="🧭", created_at=session.current_time)
     )
+
+
+def translate_guide_name(session: DatabaseSession, change: LanguageChanged) -> None:
+    guide = session.exec(select(Agent).where(Agent.user_id == change.user.id, Agent.kind == "guide")).one()
+    guide.name = GUIDE_NAME.format(change.user.language)
+    save_record(session, guide)
 
 
 def create_agent(session: DatabaseSession, user_id: UUID, payload: AgentCreate) -> Agent:

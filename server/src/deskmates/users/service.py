@@ -20,6 +20,11 @@ class TimezoneChanged:
     previous_timezone: str
 
 
+@dataclass(frozen=True)
+class LanguageChanged:
+    user: User
+
+
 def get_user(session: DatabaseSession, user_id: UUID) -> User:
     """Load the user. In a write transaction this locks the row, which serializes that user's writes."""
     loaded_users: dict[UUID, User] = session.info.setdefault("loaded_users", {})
@@ -49,9 +54,11 @@ def allocate_revision(session: DatabaseSession, user_id: UUID) -> int:
 
 def update_user(session: DatabaseSession, user_id: UUID, patch: UserUpdate) -> User:
     user = get_user(session, user_id)
-    previous_timezone = user.timezone
+    previous_timezone, previous_language = user.timezone, user.language
     user.sqlmodel_update(patch.get_changes())
     allocate_revision(session, user_id)
     if user.timezone != previous_timezone:
         session.run_hooks(TimezoneChanged(user, previous_timezone))
+    if user.language != previous_language:
+        session.run_hooks(LanguageChanged(user))
     return user
