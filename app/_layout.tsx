@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RootProviders } from '@/components/providers/RootProviders';
+import { useDeferredLink } from '@/hooks/auth/use-deferred-link';
 import { useSession } from '@/hooks/use-session';
 
-export { CrashScreen as ErrorBoundary } from '@/components/common/CrashScreen';
+export { RootCrashScreen as ErrorBoundary } from '@/components/common/CrashScreen';
 
 export default function RootLayout(): ReactElement {
   const isSignedIn = useSession().account !== null;
+  useDeferredLink();
   return (
     <RootProviders>
       <Stack screenOptions={{ headerShown: false }}>

@@ -15,10 +15,8 @@ test('acceptance check 1: a new account has only the guide agent and 20 coins', 
 
   await expect(getButton(page, 'Create your first agent')).toBeVisible();
   await expect(page.getByTestId('agent-card')).toHaveText([/Built-in guide/]);
+  await expect(getButton(page, 'Balance: 20 coins')).toHaveText('20');
   await takeScreenshots('grid-empty');
-  await getButton(page, 'Open menu').click();
-  await expect(getVisibleText(page, '20 coins')).toBeInViewport();
-  await takeScreenshots('drawer');
 });
 
 test('signs up with a mailed code and sets a password', async ({

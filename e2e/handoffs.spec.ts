@@ -1,14 +1,13 @@
 import { getButton, getField, getVisibleText, sendMessage } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-const ADMIN_TOKEN = 'admin-token-with-at-least-32-characters';
+import { ADMIN_HEADERS, ADMIN_TOKEN } from './support/sample-account';
 
 test.use({ serverEnvironment: { DESKMATES_ADMIN_TOKEN: ADMIN_TOKEN } });
 
 test.beforeEach(async ({ page, user }) => {
   await user.api.patch(`/admin/users/${user.id}`, {
     data: { tier: 'starter' },
-    headers: { Authorization: `Bearer ${ADMIN_TOKEN}` },
+    headers: ADMIN_HEADERS,
   });
   const agent = await user.createAgent();
   await user.createAgent({ name: 'Mia', icon: '🦊' });

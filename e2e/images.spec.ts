@@ -2,15 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getField, getVisibleText } from './support/actions';
 import { expect, test, type SignedInUser } from './support/fixtures';
+import { ADMIN_HEADERS, ADMIN_TOKEN } from './support/sample-account';
 
-const ADMIN_TOKEN = 'e2e-admin-token';
 const PROMPT = 'Misty mountain ridges at sunset, in a flat poster style';
 
 test.use({ serverEnvironment: { DESKMATES_ADMIN_TOKEN: ADMIN_TOKEN } });
 
 async function setRegionPrice(user: SignedInUser, coinsPerImage: number): Promise<void> {
   await user.api.put(`/admin/prices/${user.region}`, {
-    headers: { Authorization: `Bearer ${ADMIN_TOKEN}` },
+    headers: ADMIN_HEADERS,
     data: { coinsPerImage },
   });
 }

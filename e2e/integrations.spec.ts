@@ -1,18 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, getField, getVisibleText, sendMessage } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { connectProvider } from './support/sample-account';
 
-/** Starts on the Integrations screen and ends on the provider's. */
-async function connectProvider(page: Page, name: string): Promise<void> {
-  await getButton(page, name).click();
-  const popupPromise = page.waitForEvent('popup');
-  await getButton(page, 'Connect').click();
-  await getButton(await popupPromise, 'Allow as demo@example.com').click({ noWaitAfter: true });
-  await expect(getButton(page, 'Disconnect account')).toBeVisible();
-}
-
-test('acceptance 12: a disconnected integration must be connected', async ({
+test('acceptance check 12: a disconnected integration must be connected', async ({
   page,
   user,
   takeScreenshots,
@@ -34,7 +24,7 @@ test('acceptance 12: a disconnected integration must be connected', async ({
   await expect(getVisibleText(page, 'Created event')).toBeVisible();
 });
 
-test('acceptance 12: an integration must be allowed, and then mail waits for approval', async ({
+test('acceptance check 12: an integration must be allowed, and then mail waits for approval', async ({
   page,
   user,
   takeScreenshots,

@@ -1,14 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's Back button calls `onBack` instead of leaving the screen. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
+  // The latest listener runs first, so subscribing again would overtake an overlay opened later.
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }

@@ -6,6 +6,8 @@ import { zhCN } from 'date-fns/locale/zh-CN';
 
 import type { Language } from '@/constants/languages';
 
+import { WEEKDAYS, type Weekday } from './schedule';
+
 const FORMATS = {
   en: { locale: enUS, day: 'EEE, MMM d', dayWithYear: 'EEE, MMM d, y', separator: ', ' },
   es: { locale: es, day: 'EEE, d MMM', dayWithYear: 'EEE, d MMM y', separator: ', ' },
@@ -29,7 +31,9 @@ export function createDateFormatter(language: Language, timezone: string): DateF
   const { locale, day, dayWithYear, separator } = FORMATS[language];
   const formatInstant = (instant: string | number, pattern: string): string =>
     formatInTimeZone(new Date(instant), timezone, pattern, { locale });
-  const formatTime = (instant: string): string => formatInstant(instant, 'p');
+  // A no-break space keeps "AM" on the line of its time.
+  const formatTime = (instant: string): string =>
+    formatInstant(instant, 'p').replace(' ', '\u00A0');
   const getCurrentDate = (): string => formatInstant(Date.now(), 'yyyy-MM-dd');
 
   // A zone conversion is a native call, and a thread asks for every row on each new message.
@@ -57,4 +61,15 @@ export function createDateFormatter(language: Language, timezone: string): DateF
     getDayOffset: (instant) =>
       (Date.parse(getCalendarDate(instant)) - Date.parse(getCurrentDate())) / millisecondsInDay,
   };
+}
+
+/** Returns the day that starts a calendar week in `language`: 0 is Sunday and 1 is Monday. */
+export function getFirstWeekday(language: Language): number {
+  return FORMATS[language].locale.options?.weekStartsOn ?? 1;
+}
+
+/** Returns the days of the week in the order of a calendar in `language`. */
+export function listWeekdays(language: Language): Weekday[] {
+  const firstIndex = getFirstWeekday(language) - 1;
+  return [...WEEKDAYS.slice(firstIndex), ...WEEKDAYS.slice(0, firstIndex)];
 }

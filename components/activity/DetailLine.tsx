@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { useAppTheme } from '@/hooks/use-app-theme';
+
+const LINE_HEIGHT = 20;
 
 export interface DetailLineProps {
   icon?: IconName;
@@ -19,10 +21,11 @@ export function DetailLine({
   maxLineCount,
 }: DetailLineProps): ReactElement {
   const color = useAppTheme().colors[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
       {icon && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, { height: LINE_HEIGHT * fontScale }]}>
           <Icon name={icon} size={15} color={color} />
         </View>
       )}
@@ -35,6 +38,6 @@ export function DetailLine({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 6 },
-  icon: { height: 20, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useRecord } from '@/hooks/use-records';
 import type { JobPublic } from '@/types/api.generated';
+import { isAgentReadOnly } from '@/utils/agents';
 import { createPreviewText } from '@/utils/text';
 
 import { DetailLine } from './DetailLine';
@@ -42,7 +43,7 @@ export const JobRow = memo(function JobRow({ job }: { job: JobPublic }): ReactEl
   const cancelJob = useCancelJob(job);
 
   const isMonitor = job.type === 'monitor';
-  const isPaused = job.state === 'queued' && (agent?.archived || agent?.overLimit);
+  const isPaused = job.state === 'queued' && agent !== undefined && isAgentReadOnly(agent);
   const status = isMonitor && job.state === 'queued' ? 'watching' : job.state;
   const statusText = [
     t(`jobs.states.${status}`),

@@ -1,14 +1,10 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/common/Banner';
-import { FormError } from '@/components/common/FormError';
+import { FormFooter } from '@/components/common/FormFooter';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { SubmitButton } from '@/components/common/SubmitButton';
-import { spacing } from '@/constants/theme';
 import type { DeletionTarget } from '@/hooks/activity/use-delete-record';
 import type { RecordForm } from '@/hooks/activity/use-record-form';
 
@@ -38,18 +34,8 @@ export function RecordFormScreen<Values>({
     >
       <FormikProvider value={form}>
         <ScrollContent>{children}</ScrollContent>
-        <View style={styles.footer}>
-          <FormError />
-          {form.submitCount > 0 && !form.isValid && (
-            <Banner tone="error" icon="alert-circle-outline" text={t('errors.invalid_input')} />
-          )}
-          <SubmitButton label={t('actions.save')} />
-        </View>
+        <FormFooter submitLabel={t('actions.save')} />
       </FormikProvider>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

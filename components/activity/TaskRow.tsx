@@ -6,12 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { spacing } from '@/constants/theme';
-import { useToggleTask } from '@/hooks/activity/use-tasks';
+import { useDueFormatter, useToggleTask } from '@/hooks/activity/use-tasks';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useUser } from '@/hooks/use-records';
 import type { TaskPublic } from '@/types/api.generated';
-import { convertToLocalTime, END_OF_DAY } from '@/utils/local-time';
 
 import { DeleteButton } from './DeleteButton';
 import { DetailLine } from './DetailLine';
@@ -26,11 +23,8 @@ interface TaskRowProps {
 export const TaskRow = memo(function TaskRow({ task, isOverdue }: TaskRowProps): ReactElement {
   const { t } = useTranslation('activity');
   const { colors } = useAppTheme();
-  const { timezone } = useUser();
-  const { formatDay, formatDateTime } = useDateFormatter();
+  const formatDue = useDueFormatter();
   const toggleTask = useToggleTask(task);
-  const formatDue = (due: string): string =>
-    convertToLocalTime(due, timezone).time === END_OF_DAY ? formatDay(due) : formatDateTime(due);
 
   return (
     <RecordCard

@@ -19,7 +19,7 @@ interface AgentCardProps {
 }
 
 export const AgentCard = memo(function AgentCard({ agent, onPress }: AgentCardProps): ReactElement {
-  const { t } = useTranslation('agents');
+  const { t } = useTranslation(['agents', 'chat']);
   const { colors } = useAppTheme();
   const { name, unreadCount } = agent;
   const caption = [t(`kinds.${agent.kind}`), agent.overLimit && t('card.readOnly')]
@@ -27,7 +27,8 @@ export const AgentCard = memo(function AgentCard({ agent, onPress }: AgentCardPr
     .join(' · ');
   const preview = agent.activeTurnId
     ? t('card.working')
-    : createPreviewText(agent.lastMessageText ?? '') || t('card.noMessages');
+    : createPreviewText(agent.lastMessageText ?? '') ||
+      t(agent.kind === 'guide' ? 'chat:empty.guideHint' : 'card.noMessages');
 
   return (
     <Touchable
@@ -42,7 +43,7 @@ export const AgentCard = memo(function AgentCard({ agent, onPress }: AgentCardPr
           <AgentAvatar icon={agent.icon} size={48} />
           <CountBadge count={unreadCount} />
         </View>
-        <Text variant="titleMedium" numberOfLines={1} style={styles.name}>
+        <Text variant="titleMedium" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
         <Text

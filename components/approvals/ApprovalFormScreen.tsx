@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormError } from '@/components/common/FormError';
 import { FormField } from '@/components/common/FormField';
+import { FormFooter } from '@/components/common/FormFooter';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { SubmitButton } from '@/components/common/SubmitButton';
 import { spacing } from '@/constants/theme';
 import { useApprovalForm } from '@/hooks/approvals/use-approval-form';
 import { useFieldLabel } from '@/hooks/approvals/use-approvals';
@@ -33,6 +32,7 @@ function ApprovalInput({ field: { name, value } }: { field: ApprovalField }): Re
       autoCapitalize="none"
       autoCorrect={false}
       multiline
+      isCompact
     />
   );
 }
@@ -52,9 +52,11 @@ export function ApprovalFormScreen({ approval }: { approval: ApprovalPublic }): 
               <ApprovalFieldView key={index} field={field} />
             ),
           )}
-          <FormError texts={{ invalid_tool_arguments: t('invalidEdit') }} />
-          <SubmitButton label={t('approveEdited')} />
         </ScrollContent>
+        <FormFooter
+          submitLabel={t('approveEdited')}
+          errorTexts={{ invalid_tool_arguments: t('invalidEdit') }}
+        />
       </FormikProvider>
     </Screen>
   );

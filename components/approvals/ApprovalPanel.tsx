@@ -48,7 +48,11 @@ export function ApprovalPanel({ approval }: { approval: ApprovalPublic }): React
           <Text role="heading" variant="titleMedium" style={styles.title}>
             {title}
           </Text>
-          <Text aria-live="polite" variant="labelLarge" style={{ color: colors[colorName] }}>
+          <Text
+            accessibilityLiveRegion="polite"
+            variant="labelLarge"
+            style={{ color: colors[colorName] }}
+          >
             {t(`statuses.${status}`)}
           </Text>
         </View>

@@ -50,7 +50,6 @@ export function NeedsYouSection(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // Two and a half rows, so that a longer list visibly continues.
-  section: { flexGrow: 0, flexShrink: 0, maxHeight: 204, marginBottom: spacing.sm },
+  section: { flexGrow: 0, flexShrink: 0, maxHeight: '24%', marginBottom: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -25,7 +25,7 @@ export function JobStatusRow({ job, text, isBusy }: JobStatusRowProps): ReactEle
   return (
     <View style={styles.row}>
       {isBusy && <ActivityIndicator color={colors.primary} />}
-      <Text aria-live="polite" style={[styles.text, { color }]}>
+      <Text accessibilityLiveRegion="polite" style={[styles.text, { color }]}>
         {text}
       </Text>
       {job.endedAt === null && (

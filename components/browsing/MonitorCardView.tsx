@@ -8,6 +8,7 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { useRecord } from '@/hooks/use-records';
 import type { JobPublic } from '@/types/api.generated';
+import { isAgentReadOnly } from '@/utils/agents';
 import { convertInterval, extractHost } from '@/utils/browsing';
 
 import { JobStatusRow } from './JobStatusRow';
@@ -22,7 +23,7 @@ export function MonitorCardView({ card }: CardProps<'monitor'>): ReactElement {
 
   function getStatusText({ endedAt, dueAt }: JobPublic): string {
     if (endedAt !== null) return t('monitor.ended');
-    if (agent?.archived || agent?.overLimit) return t('monitor.paused');
+    if (agent && isAgentReadOnly(agent)) return t('monitor.paused');
     return dueAt ? t('monitor.nextCheck', { time: formatDateTime(dueAt) }) : t('monitor.checking');
   }
 

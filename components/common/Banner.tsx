@@ -27,7 +27,12 @@ export function Banner({ icon, text, tone = 'info', action, style }: BannerProps
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icon} size={20} color={color} />
-      <Text role="alert" aria-live="polite" variant="bodyMedium" style={[styles.text, { color }]}>
+      <Text
+        role="alert"
+        accessibilityLiveRegion="polite"
+        variant="bodyMedium"
+        style={[styles.text, { color }]}
+      >
         {text}
       </Text>
       {action && (
@@ -60,6 +65,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   text: { flex: 1, paddingVertical: 10 },
-  action: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
-  actionLabel: { fontWeight: '700' },
+  action: {
+    maxWidth: '40%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  actionLabel: { fontWeight: '700', textAlign: 'center' },
 });

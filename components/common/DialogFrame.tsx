@@ -50,7 +50,7 @@ export function DialogFrame({
           />
           <View
             role="dialog"
-            aria-modal
+            accessibilityViewIsModal
             aria-label={title}
             onAccessibilityEscape={onDismiss}
             style={[styles.dialog, { backgroundColor: colors.surface }]}

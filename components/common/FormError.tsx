@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 
 import { useErrorText } from '@/hooks/use-error-text';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 
 import { Banner } from './Banner';
 
@@ -14,12 +15,9 @@ interface FormErrorProps {
 export function FormError({ texts }: FormErrorProps): ReactElement | null {
   const errorCode: unknown = useFormikContext().status;
   const getErrorText = useErrorText();
-  if (typeof errorCode !== 'string') return null;
-  return (
-    <Banner
-      tone="error"
-      icon="alert-circle-outline"
-      text={texts?.[errorCode] ?? getErrorText(errorCode)}
-    />
-  );
+  const text =
+    typeof errorCode === 'string' ? (texts?.[errorCode] ?? getErrorText(errorCode)) : undefined;
+  useVoiceOverAnnouncement(text);
+  if (text === undefined) return null;
+  return <Banner tone="error" icon="alert-circle-outline" text={text} />;
 }

@@ -7,14 +7,18 @@ import { Text } from 'react-native-paper';
 import { radius, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useErrorText } from '@/hooks/use-error-text';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 
 import { IconButton } from './IconButton';
+import { ThemedTextInput } from './ThemedTextInput';
 
 export interface FormFieldProps extends Omit<TextInputProps, 'value' | 'onChangeText' | 'style'> {
   /** The key of a string value in the enclosing `FormikProvider`. */
   name: string;
   label: string;
   hint?: string;
+  /** Starts a multiline field at the height of one line. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -25,11 +29,12 @@ export function FormField({
   name,
   label,
   hint,
+  isCompact,
   secureTextEntry,
   ...props
 }: FormFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, dark } = useAppTheme();
+  const { colors } = useAppTheme();
   const getErrorText = useErrorText();
   const { submitCount } = useFormikContext();
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField<string>(name);
@@ -39,6 +44,7 @@ export function FormField({
   // A field that was only passed through is not reported until the form is submitted.
   const errorText =
     error && touched && (value !== '' || submitCount > 0) ? getErrorText(error) : undefined;
+  useVoiceOverAnnouncement(errorText);
   const helperText = errorText ?? hint;
   const validBorderColor = isFocused ? colors.primary : colors.outline;
 
@@ -56,7 +62,7 @@ export function FormField({
           },
         ]}
       >
-        <TextInput
+        <ThemedTextInput
           aria-label={label}
           accessibilityHint={helperText}
           value={value}
@@ -67,13 +73,11 @@ export function FormField({
             void setTouched(true);
           }}
           secureTextEntry={secureTextEntry && !isRevealed}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          placeholderTextColor={colors.outline}
-          cursorColor={colors.primary}
+
           style={[
             styles.input,
             props.multiline && styles.multilineInput,
-            { color: colors.onSurface },
+            props.multiline && !isCompact && styles.tallInput,
           ]}
           {...(secureTextEntry && SECRET_INPUT_PROPS)}
           {...props}
@@ -91,7 +95,7 @@ export function FormField({
       {helperText !== undefined && (
         <Text
           variant="bodySmall"
-          aria-live={errorText ? 'polite' : 'off'}
+          accessibilityLiveRegion={errorText ? 'polite' : 'none'}
           style={{ color: errorText ? colors.error : colors.onSurfaceVariant }}
         >
           {helperText}
@@ -113,5 +117,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontSize: 16,
   },
-  multilineInput: { minHeight: 132, maxHeight: 240, lineHeight: 22, textAlignVertical: 'top' },
+  tallInput: { minHeight: 132 },
+  multilineInput: { maxHeight: 240, lineHeight: 22, textAlignVertical: 'top' },
 });

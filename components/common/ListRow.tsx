@@ -15,8 +15,9 @@ interface ListRowProps {
   description?: string;
   /** Replaces the chevron, for example with a switch. */
   trailing?: ReactNode;
-  /** Makes the row a checkbox. */
+  /** Makes the row a checkbox, unless `role` is set. */
   isChecked?: boolean;
+  role?: 'switch';
   isDestructive?: boolean;
   isLoading?: boolean;
   onPress?: () => void;
@@ -29,6 +30,7 @@ export function ListRow({
   description,
   trailing,
   isChecked,
+  role,
   isDestructive,
   isLoading,
   onPress,
@@ -44,7 +46,7 @@ export function ListRow({
   ) : (
     <Icon name="chevron-right" size={20} />
   );
-  const accessory = trailing ?? (onPress && indicator);
+  const accessory = trailing ?? (onPress && !isDestructive && indicator);
   const content = (
     <>
       <Icon name={icon} color={isDestructive ? colors.error : tint} />
@@ -65,7 +67,7 @@ export function ListRow({
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
-      role={isCheckbox ? 'checkbox' : 'button'}
+      role={role ?? (isCheckbox ? 'checkbox' : 'button')}
       aria-checked={isChecked}
       label={title}
       accessibilityHint={description}

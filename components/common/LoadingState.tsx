@@ -9,7 +9,8 @@ export function LoadingState(): ReactElement {
   const { colors } = useAppTheme();
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      accessible
+      accessibilityLabel={t('loading')}
       size="large"
       color={colors.primary}
       style={styles.spinner}

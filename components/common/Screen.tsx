@@ -53,11 +53,17 @@ export function Screen({
             <IconButton icon="arrow-left" label={t('actions.back')} onPress={navigateBack} />
           )}
           {emoji !== undefined && (
-            <Text aria-hidden style={styles.emoji}>
+            <Text aria-hidden allowFontScaling={false} style={styles.emoji}>
               {emoji}
             </Text>
           )}
-          <Text role="heading" variant="titleMedium" numberOfLines={1} style={styles.title}>
+          <Text
+            role="heading"
+            variant="titleMedium"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {title}
           </Text>
           {actions}

@@ -4,8 +4,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
 
-// Leaves room under a focused field for its error text and the control after it.
-const KEYBOARD_CLEARANCE = 96;
+// Leaves room under a focused field for its error text and a submit button.
+const KEYBOARD_CLEARANCE = 112;
 
 interface ScrollContentProps {
   children: ReactNode;
@@ -17,6 +17,7 @@ export function ScrollContent({ children, style }: ScrollContentProps): ReactEle
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, style]}
     >

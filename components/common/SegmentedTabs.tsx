@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { radius, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
 
 import { Touchable } from './Touchable';
+
+const MAX_FITTING_TAB_COUNT = 4;
 
 interface SegmentedTabsProps<Value extends string> {
   tabs: { value: Value; label: string }[];
@@ -20,9 +22,20 @@ export function SegmentedTabs<Value extends string>({
   onSelect,
 }: SegmentedTabsProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const scrollView = useRef<ScrollView>(null);
+  const paddingHorizontal = tabs.length > MAX_FITTING_TAB_COUNT ? spacing.lg : 6;
+
+  function revealTab({ nativeEvent }: LayoutChangeEvent): void {
+    scrollView.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - spacing.xxl),
+      animated: false,
+    });
+  }
+
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
@@ -38,7 +51,12 @@ export function SegmentedTabs<Value extends string>({
               label={label}
               aria-selected={isSelected}
               onPress={() => onSelect(value)}
-              style={[styles.tab, isSelected && { backgroundColor: colors.primary }]}
+              onLayout={isSelected ? revealTab : undefined}
+              style={[
+                styles.tab,
+                { paddingHorizontal },
+                isSelected && { backgroundColor: colors.primary },
+              ]}
             >
               <Text
                 variant="labelLarge"
@@ -64,8 +82,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+
     borderRadius: radius.pill,
   },
-  label: { fontWeight: '600' },
+  label: { fontWeight: '600', letterSpacing: 0 },
 });

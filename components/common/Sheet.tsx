@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       >
         <BottomSheetScrollView>
           <View
-            aria-modal
+            accessibilityViewIsModal
             onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import type { IconName } from './Icon';
@@ -13,11 +14,21 @@ interface SwitchRowProps {
   onValueChange: (value: boolean) => void;
 }
 
+/** The whole row is the control, because a switch alone is smaller than the minimum target. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onValueChange} />}
+      role="switch"
+      isChecked={value}
+      onPress={() => onValueChange(!value)}
+      trailing={
+        <View aria-hidden style={styles.indicator}>
+          <Switch value={value} />
+        </View>
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

@@ -30,7 +30,7 @@ function FileVersions({ file }: { file: VersionedFile }): ReactElement {
   function renderVersion(attachment: AttachmentPublic): ReactElement {
     const deleteButton = (
       <IconButton
-        icon="trash-can-outline"
+        icon="delete-outline"
         size={20}
         color={colors.onSurfaceVariant}
         label={t('delete.version', { version: attachment.version })}
@@ -63,7 +63,7 @@ function FileVersions({ file }: { file: VersionedFile }): ReactElement {
       )}
       <ListGroup>
         <ListRow
-          icon="trash-can-outline"
+          icon="delete-outline"
           title={t('delete.file')}
           isDestructive
           isLoading={deleteVersions.isPending}

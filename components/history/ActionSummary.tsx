@@ -13,8 +13,11 @@ import { useRecord } from '@/hooks/use-records';
 import type { ActionPublic } from '@/types/api.generated';
 import { formatFieldValue } from '@/utils/approvals';
 
-const OUTSIDE_ACTION_LOOK = { icon: 'send-outline', tint: tints.indigo } as const;
-const OTHER_ACTION_LOOK = { icon: 'lightning-bolt-outline', tint: tints.slate } as const;
+const OUTSIDE_ACTION_APPEARANCE = { icon: 'send-outline', tint: tints.indigo } as const;
+const OTHER_ACTION_APPEARANCE = { icon: 'lightning-bolt-outline', tint: tints.slate } as const;
+
+// A structured argument, such as the rows of a sheet, arrives as JSON.
+const JSON_PATTERN = /^[[{]["[{]/;
 
 interface ActionSummaryProps {
   action: ActionPublic;
@@ -23,8 +26,11 @@ interface ActionSummaryProps {
 }
 
 function getSubject({ recordTitle, fields }: ActionPublic): string {
-  const values = fields.filter(({ name }) => !/_ids?$/.test(name)).map(formatFieldValue);
-  return (recordTitle ?? values.filter(Boolean).slice(0, 2).join(' · ')).replace(/\s+/g, ' ');
+  const values = fields
+    .filter(({ name }) => !/_ids?$/.test(name))
+    .map(formatFieldValue)
+    .filter((text) => text !== '' && !JSON_PATTERN.test(text));
+  return (recordTitle ?? values.slice(0, 2).join(' · ')).replace(/\s+/g, ' ');
 }
 
 /** What was done, by which agent, when, with which account and with whose approval. */
@@ -36,8 +42,8 @@ export function ActionSummary({ action, ...props }: ActionSummaryProps): ReactEl
   const outcomeTitle = useToolTitle(toolName, status === 'approved' ? 'running' : status);
   const agentName = useRecord('agents', action.agentId)?.name ?? action.agentName;
   const time = useDateFormatter().formatDateTime(action.createdAt);
-  const otherLook = account ? OUTSIDE_ACTION_LOOK : OTHER_ACTION_LOOK;
-  const { icon, tint } = recordType ? RECORD_KINDS_BY_COLLECTION[recordType] : otherLook;
+  const otherAppearance = account ? OUTSIDE_ACTION_APPEARANCE : OTHER_ACTION_APPEARANCE;
+  const { icon, tint } = recordType ? RECORD_KINDS_BY_COLLECTION[recordType] : otherAppearance;
   const subject = getSubject(action);
 
   return (

@@ -52,7 +52,7 @@ export function HistoryScreen(): ReactElement {
       <PagedList
         query={query}
         renderItem={renderAction}
-        emptyState={{ emoji: '🗂️', title: t('emptyTitle'), hint: t('emptyHint') }}
+        emptyState={{ emoji: '🕘', title: t('emptyTitle'), hint: t('emptyHint') }}
       />
     </Screen>
   );

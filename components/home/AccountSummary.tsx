@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from 'react-native-paper';
 
-import { Icon } from '@/components/common/Icon';
+import { CoinStack } from '@/components/store/CoinStack';
 import { radius, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useUser } from '@/hooks/use-records';
@@ -13,7 +13,7 @@ export function AccountSummary(): ReactElement {
   const { colors } = useAppTheme();
   const { email, tier, coinBalance } = useUser();
   return (
-    <View style={[styles.summary, { borderBottomColor: colors.cardBorder }]}>
+    <View style={styles.summary}>
       <Avatar.Text
         aria-hidden
         size={56}
@@ -30,7 +30,7 @@ export function AccountSummary(): ReactElement {
           </Text>
         </View>
         <View style={[styles.pill, { backgroundColor: colors.warningContainer }]}>
-          <Icon name="circle-multiple-outline" size={16} color={colors.onWarningContainer} />
+          <CoinStack coinCount={3} size={18} />
           <Text variant="labelLarge" style={{ color: colors.onWarningContainer }}>
             {t('coins', { count: coinBalance })}
           </Text>
@@ -41,7 +41,7 @@ export function AccountSummary(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, padding: spacing.xl, marginBottom: spacing.sm, borderBottomWidth: 1 },
+  summary: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
   email: { fontWeight: '600' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   pill: {

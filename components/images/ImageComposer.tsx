@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
+import { ThemedTextInput } from '@/components/common/ThemedTextInput';
 import { radius, spacing } from '@/constants/theme';
 import { useDraft } from '@/hooks/chat/use-draft';
 import { useImagePrice } from '@/hooks/images/use-image-price';
@@ -19,7 +20,7 @@ const MAX_PROMPT_LENGTH = 4_000;
 
 export function ImageComposer({ agent }: { agent: AgentPublic }): ReactElement {
   const { t } = useTranslation('images');
-  const { colors, dark } = useAppTheme();
+  const { colors } = useAppTheme();
   const { draft, updateDraft } = useDraft(agent.id);
   const [aspectRatio, setAspectRatio] = useState<AspectRatio>('square');
   const prompt = draft.text.trim();
@@ -34,16 +35,14 @@ export function ImageComposer({ agent }: { agent: AgentPublic }): ReactElement {
 
   return (
     <Card style={[styles.card, { borderColor: colors.outlineVariant }]}>
-      <TextInput
+      <ThemedTextInput
         multiline
         aria-label={t('prompt')}
         placeholder={t('promptPlaceholder')}
-        placeholderTextColor={colors.outline}
-        cursorColor={colors.primary}
-        keyboardAppearance={dark ? 'dark' : 'light'}
+
         value={draft.text}
         onChangeText={(text) => updateDraft(() => ({ text }))}
-        style={[styles.input, { color: colors.onSurface }]}
+        style={styles.input}
       />
       {isTooLong && <Banner tone="error" icon="alert-circle-outline" text={t('promptTooLong')} />}
       <AspectRatioPicker selectedRatio={aspectRatio} onSelect={setAspectRatio} />

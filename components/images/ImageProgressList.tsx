@@ -20,7 +20,7 @@ function ImageProgress({ job }: { job: JobPublic }): ReactElement {
   return (
     <View style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
       <View style={styles.details}>
-        <Text variant="labelLarge" aria-live="polite">
+        <Text variant="labelLarge" accessibilityLiveRegion="polite">
           {title}
         </Text>
         <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>

@@ -9,6 +9,7 @@ import { RejectedEditBanner } from '@/components/activity/RejectedEditBanner';
 import { Banner } from '@/components/common/Banner';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { ThemedTextInput } from '@/components/common/ThemedTextInput';
 import { MIN_TARGET_SIZE, spacing } from '@/constants/theme';
 import { useNoteEditor } from '@/hooks/notes/use-note-editor';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -21,17 +22,12 @@ const MAX_BODY_LENGTH = 200_000;
 
 export function NoteEditorScreen({ existingNoteId }: { existingNoteId?: string }): ReactElement {
   const { t } = useTranslation(['notes', 'common']);
-  const { colors, dark } = useAppTheme();
+  const { colors } = useAppTheme();
   const editor = useNoteEditor(existingNoteId);
   const { noteId, note, saveState } = editor;
   const bodyInput = useRef<TextInput>(null);
   if (editor.isDeleted) return <MissingRecordScreen />;
 
-  const inputProps = {
-    placeholderTextColor: colors.outline,
-    cursorColor: colors.primary,
-    keyboardAppearance: dark ? 'dark' : 'light',
-  } as const;
   const headerActions = note && (
     <>
       <Text variant="labelMedium" style={{ color: colors.onSurfaceVariant }}>
@@ -60,8 +56,7 @@ export function NoteEditorScreen({ existingNoteId }: { existingNoteId?: string }
         )}
         <RejectedEditBanner recordId={noteId} />
         <View>
-          <TextInput
-            {...inputProps}
+          <ThemedTextInput
             aria-label={t('titleLabel')}
             placeholder={t('titleLabel')}
             value={editor.title}
@@ -71,15 +66,14 @@ export function NoteEditorScreen({ existingNoteId }: { existingNoteId?: string }
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => bodyInput.current?.focus()}
-            style={[styles.title, { color: colors.onSurface }]}
+            style={styles.title}
           />
           {note && <NoteCaption note={note} />}
         </View>
         {NOTE_SECTIONS.map((NoteSection, index) => (
           <NoteSection key={index} noteId={noteId} note={note} saveChanges={editor.saveChanges} />
         ))}
-        <TextInput
-          {...inputProps}
+        <ThemedTextInput
           ref={bodyInput}
           aria-label={t('bodyLabel')}
           placeholder={t('bodyPlaceholder')}
@@ -88,7 +82,7 @@ export function NoteEditorScreen({ existingNoteId }: { existingNoteId?: string }
           maxLength={MAX_BODY_LENGTH}
           multiline
           scrollEnabled={false}
-          style={[styles.body, { color: colors.onSurface }]}
+          style={styles.body}
         />
         {editor.body.length >= MAX_BODY_LENGTH && (
           <Banner tone="warning" icon="alert-outline" text={t('bodyFull')} />

@@ -5,6 +5,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { ConfirmationDialog } from '@/components/common/ConfirmationDialog';
 import { SheetMenu } from '@/components/common/SheetMenu';
+import { spacing } from '@/constants/theme';
 import {
   OverlayContext,
   type DialogOptions,
@@ -12,6 +13,7 @@ import {
   type Overlays,
   type SnackbarAction,
 } from '@/hooks/use-overlays';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 
 interface DialogRequest {
   options: DialogOptions;
@@ -30,6 +32,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [[dialog], setDialogs] = useState<DialogRequest[]>([]);
   const [menu, setMenu] = useState<MenuOptions | null>(null);
   const [snackbar, setSnackbar] = useState<SnackbarRequest | null>(null);
+  useVoiceOverAnnouncement(snackbar?.text);
 
   const overlays = useMemo<Overlays>(() => {
     function showDialog(options: DialogOptions, hasCancelButton: boolean): Promise<boolean> {
@@ -80,6 +83,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
             action={snackbar.action}
             duration={snackbar.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
             onDismiss={() => setSnackbar(null)}
+            wrapperStyle={styles.snackbar}
           >
             {snackbar.text}
           </Snackbar>
@@ -91,4 +95,6 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  // Clears the composer and pinned buttons, which stay usable while a snackbar shows.
+  snackbar: { bottom: 112, paddingHorizontal: spacing.sm },
 });

@@ -16,6 +16,7 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useHasQueuedEdits } from '@/hooks/use-local-records';
 import { useRecord } from '@/hooks/use-records';
 import type { RoutinePublic } from '@/types/api.generated';
+import { isAgentReadOnly } from '@/utils/agents';
 import { parseLocalTime } from '@/utils/local-time';
 import { parseSchedule } from '@/utils/schedule';
 
@@ -33,11 +34,11 @@ export const RoutineRow = memo(function RoutineRow({
   const { runNow, togglePaused } = useRoutineActions(routine);
   const hasQueuedEdits = useHasQueuedEdits('routines', id);
   const agent = useRecord('agents', routine.agentId);
-  const isAgentReadOnly = agent !== undefined && (agent.archived || agent.overLimit);
+  const hasReadOnlyAgent = agent !== undefined && isAgentReadOnly(agent);
   const isRunning = routine.lastRunState === 'running';
 
   function renderStatus(): ReactElement | null {
-    if (isAgentReadOnly) {
+    if (hasReadOnlyAgent) {
       const text = t('activity:pausedWithAgent', { name: agent.name });
       return <DetailLine icon="pause" tone="warning" text={text} />;
     }
@@ -61,7 +62,7 @@ export const RoutineRow = memo(function RoutineRow({
       leading={
         <IconTile
           icon={routine.isPulse ? 'pulse' : 'calendar-sync-outline'}
-          tint={paused || isAgentReadOnly ? tints.slate : tints.violet}
+          tint={paused || hasReadOnlyAgent ? tints.slate : tints.violet}
         />
       }
       trailing={<DeleteButton collection="routines" recordId={id} name={title} />}
@@ -82,7 +83,7 @@ export const RoutineRow = memo(function RoutineRow({
               label={t(isRunning ? 'running' : 'runNow')}
               accessibilityHint={title}
               isLoading={isRunning || runNow.isPending}
-              disabled={isAgentReadOnly || hasQueuedEdits}
+              disabled={hasReadOnlyAgent || hasQueuedEdits}
               onPress={runNow.run}
             />
           </View>

@@ -1,11 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
 import { tints } from '@/constants/theme';
 import { useScheduleText } from '@/hooks/schedule/use-schedule-text';
 
+import { ExpandableRow } from './ExpandableRow';
 import { MonthCalendar, type MonthCalendarProps } from './MonthCalendar';
 
 /** A list row that expands into a calendar. */
@@ -16,30 +14,23 @@ export function DateRow({
   onChange,
 }: MonthCalendarProps & { title: string }): ReactElement {
   const { formatDate } = useScheduleText();
-  const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <>
-      <ListRow
-        icon="calendar-blank-outline"
-        tint={tints.blue}
-        title={title}
-        description={formatDate(value)}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsExpanded(!isExpanded);
-        }}
-      />
-      {isExpanded && (
+    <ExpandableRow
+      icon="calendar-blank-outline"
+      tint={tints.blue}
+      title={title}
+      description={formatDate(value)}
+    >
+      {(collapseRow) => (
         <MonthCalendar
           value={value}
           minDate={minDate}
           onChange={(date) => {
             onChange(date);
-            setIsExpanded(false);
+            collapseRow();
           }}
         />
       )}
-    </>
+    </ExpandableRow>
   );
 }

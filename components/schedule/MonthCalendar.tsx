@@ -8,7 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useLanguage } from '@/hooks/use-language';
-import { WEEKDAYS } from '@/utils/schedule';
+import { getFirstWeekday, listWeekdays } from '@/utils/date-format';
 
 import { CalendarDay } from './CalendarDay';
 
@@ -40,10 +40,11 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
         <IconButton icon="chevron-right" label={t('nextMonth')} onPress={() => addMonth(1)} />
       </View>
       <View aria-hidden style={styles.row}>
-        {WEEKDAYS.map((day) => (
+        {listWeekdays(language).map((day) => (
           <Text
             key={day}
             variant="labelMedium"
+            maxFontSizeMultiplier={1.3}
             style={[styles.cell, { color: colors.onSurfaceVariant }]}
           >
             {t(`weekdays.${day}`)}
@@ -55,11 +56,12 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
 }
 
 export function MonthCalendar({ value, minDate, onChange }: MonthCalendarProps): ReactElement {
+  const language = useLanguage();
   return (
     <Calendar
       initialDate={value}
       minDate={minDate}
-      firstDay={1}
+      firstDay={getFirstWeekday(language)}
       hideExtraDays
       markedDates={{ [value]: { selected: true } }}
       onDayPress={({ dateString }) => onChange(dateString)}

@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { Icon, type IconName } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
+import type { IconName } from '@/components/common/Icon';
 import { tints } from '@/constants/theme';
 import { useScheduleText } from '@/hooks/schedule/use-schedule-text';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-runtime';
+
+import { ExpandableRow } from './ExpandableRow';
 
 interface TimeRowProps {
   title: string;
@@ -25,29 +26,24 @@ export function TimeRow({
 }: TimeRowProps): ReactElement {
   const { TimePicker } = useServices();
   const { dark } = useAppTheme();
+  const language = useLanguage();
   const { formatClockTime } = useScheduleText();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <ListRow
-        icon={icon}
-        tint={tints.orange}
-        title={title}
-        description={formatClockTime(value)}
-        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} />}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(!isOpen);
-        }}
-      />
-      {isOpen && (
+    <ExpandableRow
+      icon={icon}
+      tint={tints.orange}
+      title={title}
+      description={formatClockTime(value)}
+    >
+      {(collapseRow) => (
         <TimePicker
           value={value}
+          language={language}
           colorScheme={dark ? 'dark' : 'light'}
           onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={collapseRow}
         />
       )}
-    </>
+    </ExpandableRow>
   );
 }

@@ -6,6 +6,8 @@ import { Text } from 'react-native-paper';
 import { Touchable } from '@/components/common/Touchable';
 import { radius, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useLanguage } from '@/hooks/use-language';
+import { listWeekdays } from '@/utils/date-format';
 import { WEEKDAYS, type Weekday } from '@/utils/schedule';
 
 interface WeekdayPickerProps {
@@ -17,6 +19,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { colors } = useAppTheme();
+  const language = useLanguage();
 
   function toggleDay(toggledDay: Weekday): void {
     const selectedDays = WEEKDAYS.filter((day) => weekdays.includes(day) !== (day === toggledDay));
@@ -25,7 +28,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 
   return (
     <View style={styles.days}>
-      {WEEKDAYS.map((day) => {
+      {listWeekdays(language).map((day) => {
         const isSelected = weekdays.includes(day);
         return (
           <Touchable
@@ -41,6 +44,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
           >
             <Text
               variant="labelMedium"
+              maxFontSizeMultiplier={1.3}
               style={{ color: isSelected ? colors.onPrimary : colors.onSurface }}
             >
               {t(`weekdays.${day}`)}

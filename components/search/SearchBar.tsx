@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { ThemedTextInput } from '@/components/common/ThemedTextInput';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { navigateBack } from '@/utils/navigation';
@@ -17,7 +18,7 @@ interface SearchBarProps {
 
 export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement {
   const { t } = useTranslation(['search', 'common']);
-  const { colors, dark } = useAppTheme();
+  const { colors } = useAppTheme();
   const input = useRef<TextInput>(null);
 
   function clearText(): void {
@@ -30,7 +31,7 @@ export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement 
       <IconButton icon="arrow-left" label={t('common:actions.back')} onPress={navigateBack} />
       <View style={[styles.field, { backgroundColor: colors.surfaceVariant }]}>
         <Icon name="magnify" size={20} />
-        <TextInput
+        <ThemedTextInput
           ref={input}
           aria-label={t('placeholder')}
           placeholder={t('placeholder')}
@@ -41,10 +42,10 @@ export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement 
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
-          keyboardAppearance={dark ? 'dark' : 'light'}
+
           placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          style={[styles.input, { color: colors.onSurface }]}
+
+          style={styles.input}
         />
         {text !== '' && (
           <IconButton icon="close" size={20} label={t('clear')} onPress={clearText} />

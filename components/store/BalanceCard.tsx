@@ -20,7 +20,11 @@ export function BalanceCard(): ReactElement {
         <Text variant="labelLarge" style={textStyle}>
           {t('coins.balance')}
         </Text>
-        <Text variant="headlineMedium" aria-live="polite" style={[styles.amount, textStyle]}>
+        <Text
+          variant="headlineMedium"
+          accessibilityLiveRegion="polite"
+          style={[styles.amount, textStyle]}
+        >
           {t('common:coins', { count: coinBalance })}
         </Text>
       </View>

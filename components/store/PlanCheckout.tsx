@@ -12,7 +12,6 @@ import { useUser } from '@/hooks/use-records';
 import type { PlanPublic } from '@/types/api.generated';
 
 import { Footnote } from './Footnote';
-import { RestoreButton } from './RestoreButton';
 
 export function PlanCheckout({ plan, price }: { plan: PlanPublic; price: string }): ReactElement {
   const { t } = useTranslation('store');
@@ -40,11 +39,10 @@ export function PlanCheckout({ plan, price }: { plan: PlanPublic; price: string 
         onPress={() => buyProduct(plan.productId, t('plans.subscribed', { name }))}
       />
       <Footnote text={t('plans.terms', { price })} />
-      <RestoreButton />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

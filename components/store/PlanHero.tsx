@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AgentAvatar } from '@/components/agents/AgentAvatar';
@@ -14,15 +14,21 @@ const AVATARS = [
   { icon: '🧾', size: 36 },
 ];
 
+// On a shorter screen the avatars would push the plans out of view.
+const MIN_HEIGHT_FOR_AVATARS = 700;
+
 export function PlanHero({ headline, hint }: { headline: string; hint: string }): ReactElement {
   const { colors } = useAppTheme();
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.hero}>
-      <View aria-hidden style={styles.avatars}>
-        {AVATARS.map(({ icon, size }) => (
-          <AgentAvatar key={icon} icon={icon} size={size} />
-        ))}
-      </View>
+      {height >= MIN_HEIGHT_FOR_AVATARS && (
+        <View aria-hidden style={styles.avatars}>
+          {AVATARS.map(({ icon, size }) => (
+            <AgentAvatar key={icon} icon={icon} size={size} />
+          ))}
+        </View>
+      )}
       <Text role="heading" variant="headlineSmall" style={styles.headline}>
         {headline}
       </Text>

@@ -14,6 +14,7 @@ import { PlanBenefits } from './PlanBenefits';
 import { PlanCheckout } from './PlanCheckout';
 import { PlanHero } from './PlanHero';
 import { PurchaseNotices } from './PurchaseNotices';
+import { RestoreButton } from './RestoreButton';
 
 const TIER_ICONS: Record<PlanPublic['tier'], { icon: IconName; tint: string }> = {
   free: { icon: 'account-outline', tint: tints.slate },
@@ -63,6 +64,7 @@ export function PlanPicker({ catalog, headline, hint }: PlanPickerProps): ReactE
           ))}
         </View>
         <PlanBenefits />
+        {prices.size > 0 && <RestoreButton />}
       </ScrollContent>
       {selectedPlan && selectedPrice !== undefined && (
         <PlanCheckout plan={selectedPlan} price={selectedPrice} />

@@ -10,6 +10,7 @@ import { useDraft } from '@/hooks/chat/use-draft';
 import { useSuggestedRequests } from '@/hooks/templates/use-agent-templates';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { AgentPublic } from '@/types/api.generated';
+import { isAgentReadOnly } from '@/utils/agents';
 
 /** A tap puts the request in the composer, unsent. They are hidden while it holds text. */
 export function SuggestedRequests({ agent }: { agent: AgentPublic }): ReactElement | null {
@@ -17,7 +18,7 @@ export function SuggestedRequests({ agent }: { agent: AgentPublic }): ReactEleme
   const { colors } = useAppTheme();
   const requests = useSuggestedRequests(agent);
   const { draft, updateDraft } = useDraft(agent.id);
-  if (agent.archived || agent.overLimit || draft.text !== '') return null;
+  if (isAgentReadOnly(agent) || draft.text !== '') return null;
 
   return (
     <View style={styles.list}>

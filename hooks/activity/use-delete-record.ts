@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/use-account';
-import { useAction, type Action } from '@/hooks/use-action';
-import { useDialog } from '@/hooks/use-overlays';
+import type { Action } from '@/hooks/use-action';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { deleteRecord } from '@/services/sync/record-edits';
 import type { EditableCollection } from '@/utils/record-edits';
 
@@ -18,17 +18,17 @@ export interface DeletionTarget {
 export function useDeleteRecord({ collection, recordId, name, onConfirm }: DeletionTarget): Action {
   const { t } = useTranslation(['activity', 'common']);
   const account = useAccount();
-  const dialog = useDialog();
-  return useAction(async () => {
-    const isConfirmed = await dialog.confirm({
+  return useConfirmedAction(
+    {
       icon: 'delete-outline',
       title: t(`deleteQuestions.${collection}`),
       message: name,
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    onConfirm?.();
-    await deleteRecord(account, collection, recordId);
-  });
+    },
+    async () => {
+      onConfirm?.();
+      await deleteRecord(account, collection, recordId);
+    },
+  );
 }

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/use-account';
-import { useAction, type Action } from '@/hooks/use-action';
-import { useDialog } from '@/hooks/use-overlays';
+import type { Action } from '@/hooks/use-action';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useRecords } from '@/hooks/use-records';
 import { cancelJob } from '@/services/api/jobs';
 import type { JobPublic } from '@/types/api.generated';
@@ -27,15 +27,14 @@ export function useJobGroups(): Record<'active' | 'finished', JobPublic[]> {
 export function useCancelJob(job: JobPublic): Action {
   const { t } = useTranslation('activity');
   const account = useAccount();
-  const dialog = useDialog();
-  return useAction(async () => {
-    const isConfirmed = await dialog.confirm({
+  return useConfirmedAction(
+    {
       icon: 'stop-circle-outline',
       title: t('jobs.stopQuestion'),
       message: job.title,
       confirmLabel: t('jobs.stop'),
       isDestructive: true,
-    });
-    if (isConfirmed) await cancelJob(account, job.id);
-  });
+    },
+    () => cancelJob(account, job.id),
+  );
 }

@@ -4,8 +4,10 @@ import { useAccount } from '@/hooks/use-account';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useLocalRecords } from '@/hooks/use-local-records';
+import { useUser } from '@/hooks/use-records';
 import { updateRecord } from '@/services/sync/record-edits';
 import type { TaskPublic } from '@/types/api.generated';
+import { convertToLocalTime, END_OF_DAY } from '@/utils/local-time';
 
 import { useCurrentTime } from './use-current-time';
 
@@ -43,5 +45,16 @@ export function useTaskGroups(): TaskGroups {
 
 export function useToggleTask({ id, done }: TaskPublic): Action {
   const account = useAccount();
-  return useAction(() => updateRecord(account, 'tasks', id, { done: !done }));
+  return useAction(() => {
+    account.services.haptics.playImpact('light');
+    return updateRecord(account, 'tasks', id, { done: !done });
+  });
+}
+
+/** Returns a formatter of due times. A task that is due on a day, at no set time, shows only the day. */
+export function useDueFormatter(): (due: string) => string {
+  const { timezone } = useUser();
+  const { formatDay, formatDateTime } = useDateFormatter();
+  return (due) =>
+    convertToLocalTime(due, timezone).time === END_OF_DAY ? formatDay(due) : formatDateTime(due);
 }

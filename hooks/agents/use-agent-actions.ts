@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/hooks/use-account';
 import { useAction, type Action } from '@/hooks/use-action';
-import { useDialog, useSnackbar } from '@/hooks/use-overlays';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
+import { useSnackbar } from '@/hooks/use-overlays';
 import * as agentsApi from '@/services/api/agents';
 import type { AgentPublic } from '@/types/api.generated';
 
@@ -12,7 +13,6 @@ type AgentActions = Record<'archiveAgent' | 'restoreAgent' | 'deleteAgent', Acti
 export function useAgentActions(agent: AgentPublic, onRemoved?: () => void): AgentActions {
   const { t } = useTranslation(['agents', 'common']);
   const account = useAccount();
-  const dialog = useDialog();
   const showSnackbar = useSnackbar();
   const { name } = agent;
 
@@ -27,18 +27,19 @@ export function useAgentActions(agent: AgentPublic, onRemoved?: () => void): Age
     showSnackbar(t('archive.restored', { name }));
   });
 
-  const deleteAgent = useAction(async () => {
-    const isConfirmed = await dialog.confirm({
+  const deleteAgent = useConfirmedAction(
+    {
       icon: 'delete-outline',
       title: t('delete.question', { name }),
       message: t('delete.message'),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await agentsApi.deleteAgent(account, agent);
-    onRemoved?.();
-  });
+    },
+    async () => {
+      await agentsApi.deleteAgent(account, agent);
+      onRemoved?.();
+    },
+  );
 
   return { archiveAgent, restoreAgent, deleteAgent };
 }

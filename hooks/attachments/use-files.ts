@@ -31,7 +31,7 @@ export function useDeleteVersions(file: VersionedFile): Action<[VersionedFile['v
     const [{ fileName: name, version }] = versions;
     const isWholeFile = versions.length === file.versions.length;
     const isConfirmed = await dialog.confirm({
-      icon: 'trash-can-outline',
+      icon: 'delete-outline',
       title: isWholeFile ? t('delete.fileTitle') : t('delete.versionTitle', { version }),
       message: isWholeFile
         ? t('delete.fileMessage', { name })

@@ -6,7 +6,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useDialog } from '@/hooks/use-overlays';
 import { findUpload } from '@/services/attachments/uploads';
-import { getLocalRecords } from '@/services/sync/record-edits';
+import { getLocalRecord } from '@/services/sync/record-edits';
 import { getRecordQueueKey } from '@/utils/queue-keys';
 
 import { useAttach } from './use-attach';
@@ -29,7 +29,7 @@ export function useNotePhotos({
   const queueKey = getRecordQueueKey('notes', noteId);
   // `note` is stale once a picker or dialog has closed, and between the photos of one selection.
   const readPhotoIds = (): string[] | undefined =>
-    getLocalRecords(account, 'notes')[noteId]?.photoIds;
+    getLocalRecord(account, 'notes', noteId)?.photoIds;
 
   const showSources = useAttach({
     sources: ['camera', 'photos'],

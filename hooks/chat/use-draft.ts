@@ -29,6 +29,7 @@ export function useDraft(agentId: string): DraftEditor {
   const isTooLong = isMessageTooLong(text);
 
   const sendDraft = useAction(async () => {
+    account.services.haptics.playImpact('light');
     updateDraft(() => EMPTY_DRAFT);
     try {
       await account.outbox.enqueue('message', {

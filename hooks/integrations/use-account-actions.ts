@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAgents } from '@/hooks/agents/use-agents';
 import { useAccount } from '@/hooks/use-account';
 import { useAction, type Action } from '@/hooks/use-action';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useDialog, useMenu, useSnackbar } from '@/hooks/use-overlays';
 import {
   disconnectIntegration,
@@ -14,17 +15,16 @@ import type { IntegrationAccountPublic, WebhookEndpoint } from '@/types/api.gene
 export function useDisconnect({ id, label }: IntegrationAccountPublic): Action {
   const { t } = useTranslation('integrations');
   const account = useAccount();
-  const dialog = useDialog();
-  return useAction(async () => {
-    const isConfirmed = await dialog.confirm({
+  return useConfirmedAction(
+    {
       icon: 'power-plug-off-outline',
       title: t('disconnect.title'),
       message: t('disconnect.message', { label }),
       confirmLabel: t('disconnect.confirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) await disconnectIntegration(account, id);
-  });
+    },
+    () => disconnectIntegration(account, id),
+  );
 }
 
 /** Lets the user choose, among the agents that may use the provider, which one receives updates. */

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { useRecordForm, type RecordForm } from '@/hooks/activity/use-record-form';
 import { useLocalRecords } from '@/hooks/use-local-records';
 import type { MemoryPublic } from '@/types/api.generated';
+import { sortByLatestUpdate } from '@/utils/record-order';
 
 const schema = z.object({
   text: z.string().trim().min(1, 'memory_text_required').max(500, 'text_too_long'),
@@ -12,10 +13,7 @@ const schema = z.object({
 /** Returns the memories, most recently changed first. */
 export function useMemories(): MemoryPublic[] {
   const memories = useLocalRecords('memories');
-  return useMemo(
-    () => [...memories].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt)),
-    [memories],
-  );
+  return useMemo(() => sortByLatestUpdate(memories), [memories]);
 }
 
 export function useMemoryForm(memory: MemoryPublic | undefined): RecordForm<{ text: string }> {

@@ -7,12 +7,8 @@ import { useRecords } from '@/hooks/use-records';
 import { runRoutine } from '@/services/api/routines';
 import { updateRecord } from '@/services/sync/record-edits';
 import type { AgentPublic, RoutinePublic } from '@/types/api.generated';
-
-function sortByCreation<Item extends { createdAt: string }>(records: readonly Item[]): Item[] {
-  return [...records].sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
-}
+import { isAgentReadOnly } from '@/utils/agents';
+import { sortByCreation } from '@/utils/record-order';
 
 /** Returns routines oldest first, so that pausing or running one does not move it. */
 export function useRoutines(): RoutinePublic[] {
@@ -23,7 +19,7 @@ export function useRoutines(): RoutinePublic[] {
 /** Returns the agents that can be given a routine, oldest first. */
 export function useRoutineAgents(): AgentPublic[] {
   return sortByCreation(useRecords('agents')).filter(
-    ({ kind, archived, overLimit }) => kind === 'text' && !archived && !overLimit,
+    (agent) => agent.kind === 'text' && !isAgentReadOnly(agent),
   );
 }
 

@@ -4,9 +4,12 @@ import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import type { Language } from '@/constants/languages';
+
 export interface TimePickerProps {
   /** As `HH:mm`. */
   value: string;
+  language: Language;
   colorScheme: 'light' | 'dark';
   onChange(time: string): void;
   /** Called when a picker that is a dialog has closed itself. */
@@ -19,11 +22,17 @@ export type TimePickerComponent = ComponentType<TimePickerProps>;
 // The day is arbitrary, and has no daylight-saving change.
 const convertToDate = (time: string): Date => new Date(`2020-01-15T${time}:00`);
 
-function InlineTimePicker({ value, colorScheme, onChange }: TimePickerProps): ReactElement {
+function InlineTimePicker({
+  value,
+  language,
+  colorScheme,
+  onChange,
+}: TimePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode="time"
       display="spinner"
+      locale={language}
       themeVariant={colorScheme}
       value={convertToDate(value)}
       onValueChange={(_event, date) => onChange(format(date, 'HH:mm'))}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addCreationHandlers, buildJob } from '@/tests/support/activity';
 import { buildReminder, buildTask } from '@/tests/support/builders';
@@ -53,7 +53,7 @@ describe('tasks', () => {
 
     await press('New task');
     await enterText('Task', 'Pay rent');
-    await applyChange(() => fireEvent(screen.getByLabelText('Due date'), 'valueChange', true));
+    await press('Due date', 'switch');
     await press('Date');
     await press('Fri, Jan 15');
     await press('Save');

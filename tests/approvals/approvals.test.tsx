@@ -141,9 +141,8 @@ test('the Activity badge counts a pending approval', async () => {
 
 test('turning confirmation off states the risk and is saved', async () => {
   await app.open(`/agents/${agent.id}/edit`);
-  const confirmationSwitch = await screen.findByLabelText('Ask before sending');
 
-  await applyChange(() => fireEvent(confirmationSwitch, 'valueChange', false));
+  await press('Ask before sending', 'switch');
   expect(screen.getByText(/could trick it/)).toBeOnTheScreen();
   await press('Save');
 

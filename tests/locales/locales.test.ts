@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 
 import { LANGUAGES } from '@/constants/languages';
+import { i18n } from '@/locales/i18n';
 import * as namespaces from '@/locales/namespaces';
 
 /** Lists each text as its key and placeholders. Chinese has no singular, so `_one` is optional. */
@@ -24,4 +25,19 @@ describe.each(Object.entries(namespaces))('namespace %s', (_name, texts) => {
 test.each(LANGUAGES)('every file in locales/%s is a registered namespace', (language) => {
   const expectedFiles = Object.keys(namespaces).map((name) => `${name}.json`);
   expect(readdirSync(`locales/${language}`).sort()).toEqual(expectedFiles.sort());
+});
+
+test.each(['en', 'es'] as const)('every plural text in %s has a singular', (language) => {
+  const json = JSON.stringify(Object.values(namespaces).map((texts) => texts[language]));
+  const listKeys = (suffix: string) => json.match(new RegExp(`\\w+(?=_${suffix}":)`, 'g'))?.sort();
+
+  expect(listKeys('one')).toEqual(listKeys('other'));
+});
+
+test.each([
+  ['en', ['1 coin', '2 coins']],
+  ['es', ['1 moneda', '2 monedas']],
+  ['zh', ['1 金币', '2 金币']],
+])('plurals follow the language %s', (lng, expected) => {
+  expect([1, 2].map((count) => i18n.t('coins', { count, lng }))).toEqual(expected);
 });

@@ -24,6 +24,7 @@ function readNativeConfig(mapsKey: string) {
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DOTENV: '1',
       ANDROID_GOOGLE_MAPS_API_KEY: mapsKey,
+      EXPO_PROJECT_ID: 'test-project',
     },
     encoding: 'utf8',
   });
@@ -97,4 +98,8 @@ test('the app is told whether its Android build has a maps key', () => {
   expect(configWithKey.manifest.application?.[0]?.['meta-data']).toContainEqual({
     $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'test-key' },
   });
+});
+
+test('the Expo project comes from the environment', () => {
+  expect(extra.eas).toEqual({ projectId: 'test-project' });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAgent, buildReminder } from '@/tests/support/builders';
 import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
@@ -71,7 +71,7 @@ test('saves quiet hours', async () => {
   await app.open('/settings');
 
   await press('Notifications');
-  await applyChange(() => fireEvent(screen.getByLabelText('Quiet hours'), 'valueChange', true));
+  await press('Quiet hours', 'switch');
   await press('Until');
   await enterText('Time picker', '08:30');
   await press('Save');

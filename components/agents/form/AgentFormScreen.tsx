@@ -1,14 +1,10 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/common/Banner';
-import { FormError } from '@/components/common/FormError';
+import { FormFooter } from '@/components/common/FormFooter';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { SubmitButton } from '@/components/common/SubmitButton';
-import { spacing } from '@/constants/theme';
 import { useAgentForm } from '@/hooks/agents/use-agent-form';
 import type { AgentPublic } from '@/types/api.generated';
 
@@ -29,18 +25,8 @@ export function AgentFormScreen({ agent }: { agent?: AgentPublic }): ReactElemen
           ))}
           {agent && agent.kind !== 'guide' && <RemovalGroup agent={agent} onRemoved={closeForm} />}
         </ScrollContent>
-        <View style={styles.footer}>
-          {form.submitCount > 0 && !form.isValid && (
-            <Banner tone="error" icon="alert-circle-outline" text={t('form.invalid')} />
-          )}
-          <FormError />
-          <SubmitButton label={t(agent ? 'common:actions.save' : 'form.create')} />
-        </View>
+        <FormFooter submitLabel={t(agent ? 'common:actions.save' : 'form.create')} />
       </FormikProvider>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

@@ -19,8 +19,17 @@ export function IdentitySection(): ReactElement {
 
   return (
     <View style={styles.section}>
-      <View style={styles.preview}>
-        <AgentAvatar icon={selectedIcon} size={80} />
+      <View style={styles.nameRow}>
+        <AgentAvatar icon={selectedIcon} size={78} />
+        <View style={styles.name}>
+          <FormField
+            name="name"
+            label={t('form.name')}
+            placeholder={t('form.namePlaceholder')}
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        </View>
       </View>
       <View role="radiogroup" aria-label={t('form.icon')} style={styles.icons}>
         {AGENT_ICONS.map((icon) => (
@@ -42,20 +51,14 @@ export function IdentitySection(): ReactElement {
           </Touchable>
         ))}
       </View>
-      <FormField
-        name="name"
-        label={t('form.name')}
-        placeholder={t('form.namePlaceholder')}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: spacing.lg },
-  preview: { alignItems: 'center' },
+  nameRow: { flexDirection: 'row', gap: spacing.lg },
+  name: { flex: 1 },
   icons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexBasis: '14%',

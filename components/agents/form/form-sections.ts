@@ -24,7 +24,7 @@ export const AGENT_FORM_SECTIONS: ComponentType<AgentFormSectionProps>[] = [
   KindSection,
   InstructionsSection,
   AllowedIntegrationsSection,
-  AgentVoiceSection,
-  TokenLimitSection,
   ConfirmationSection,
+  TokenLimitSection,
+  AgentVoiceSection,
 ];

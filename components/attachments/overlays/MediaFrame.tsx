@@ -34,7 +34,7 @@ export function MediaFrame({
     <Animated.View
       entering={FadeIn.duration(200)}
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={() => onClose()}
       style={[

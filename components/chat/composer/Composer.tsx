@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ThemedTextInput } from '@/components/common/ThemedTextInput';
 import { radius, shadow, spacing } from '@/constants/theme';
 import { useDraft } from '@/hooks/chat/use-draft';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -12,7 +13,7 @@ import { COMPOSER_PARTS, type ComposerSlot } from './composer-parts';
 /** The only subscriber to the draft, so a keystroke renders nothing outside it. */
 export function Composer({ agent }: { agent: AgentPublic }): ReactElement {
   const { t } = useTranslation('chat');
-  const { colors, dark } = useAppTheme();
+  const { colors } = useAppTheme();
   const editor = useDraft(agent.id);
 
   function renderSlot(slotName: ComposerSlot): ReactNode {
@@ -26,16 +27,14 @@ export function Composer({ agent }: { agent: AgentPublic }): ReactElement {
       style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
     >
       {renderSlot('header')}
-      <TextInput
+      <ThemedTextInput
         multiline
         aria-label={t('composer.label')}
         placeholder={t('composer.placeholder', { name: agent.name })}
-        placeholderTextColor={colors.outline}
-        cursorColor={colors.primary}
-        keyboardAppearance={dark ? 'dark' : 'light'}
+
         value={editor.draft.text}
         onChangeText={(text) => editor.updateDraft(() => ({ text }))}
-        style={[styles.input, { color: colors.onSurface }]}
+        style={styles.input}
       />
       <View style={styles.toolbar}>
         <View style={styles.slot}>{renderSlot('leading')}</View>

@@ -9,34 +9,51 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 const CURRENT_USER = { id: 'user' };
 const MAX_WIDTH_RATIO = 0.85;
 
-interface BubbleProps {
-  author: 'user' | 'agent';
-  children: ReactNode;
+// The `custom` type bypasses Flyer's text message, which fetches link previews.
+const USER_MESSAGE: MessageType.DerivedCustom = {
+  type: 'custom',
+  id: 'user',
+  author: CURRENT_USER,
+  offset: 0,
+  nextMessageInGroup: false,
+  showName: false,
+  showStatus: false,
+};
+
+/** Has no Flyer frame, whose one Pressable would hide a reply's links and buttons from VoiceOver. */
+export function AgentBubble({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useAppTheme();
+  const maxWidth = useWindowDimensions().width * MAX_WIDTH_RATIO;
+  return (
+    <View
+      style={[styles.bubble, styles.agentBubble, { maxWidth, backgroundColor: colors.agentBubble }]}
+    >
+      {children}
+    </View>
+  );
 }
 
-/** Aligns and sizes a bubble with Flyer's `Message`. No other module imports that package. */
-export function Bubble({ author, children }: BubbleProps): ReactElement {
+/** Aligns and sizes the bubble with Flyer's `Message`. No other module imports that package. */
+export function UserBubble({ text }: { text: string }): ReactElement | null {
   const { colors } = useAppTheme();
   const { width } = useWindowDimensions();
-  // The `custom` type bypasses Flyer's text message, which fetches link previews.
-  const message: MessageType.DerivedCustom = {
-    type: 'custom',
-    id: author,
-    author: { id: author },
-    offset: 0,
-    nextMessageInGroup: false,
-    showName: false,
-    showStatus: false,
-  };
-  const backgroundColor = author === 'user' ? colors.userBubble : colors.agentBubble;
-
+  if (text === '') return null;
   return (
     <UserContext value={CURRENT_USER}>
       <View style={styles.frame}>
         <Message
-          message={message}
+          message={USER_MESSAGE}
           messageWidth={width * MAX_WIDTH_RATIO}
-          renderBubble={() => <View style={[styles.bubble, { backgroundColor }]}>{children}</View>}
+          renderBubble={() => (
+            <View
+              testID="user-bubble"
+              style={[styles.bubble, { backgroundColor: colors.userBubble }]}
+            >
+              <Text selectable style={[styles.userText, { color: colors.onUserBubble }]}>
+                {text}
+              </Text>
+            </View>
+          )}
           roundBorder
           showAvatar={false}
           showName={false}
@@ -47,21 +64,10 @@ export function Bubble({ author, children }: BubbleProps): ReactElement {
   );
 }
 
-export function UserBubble({ text }: { text: string }): ReactElement | null {
-  const { colors } = useAppTheme();
-  if (text === '') return null;
-  return (
-    <Bubble author="user">
-      <Text selectable style={[styles.userText, { color: colors.onUserBubble }]}>
-        {text}
-      </Text>
-    </Bubble>
-  );
-}
-
 const styles = StyleSheet.create({
   // Cancels the fixed margins and status column of Flyer's frame; the row sets the gutters.
   frame: { marginLeft: -20, marginRight: -16, marginBottom: -4 },
   bubble: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: radius.card },
+  agentBubble: { alignSelf: 'flex-start' },
   userText: { fontSize: 15, lineHeight: 22 },
 });

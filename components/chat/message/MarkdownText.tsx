@@ -1,11 +1,10 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 
 import { spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/use-app-theme';
-import { useSnackbar } from '@/hooks/use-overlays';
+import { useOpenLink } from '@/hooks/use-open-link';
 import { isAllowedLink } from '@/utils/links';
 
 import { CodeBlock } from './CodeBlock';
@@ -48,14 +47,11 @@ class ReplyRenderer extends Renderer {
 }
 
 export const MarkdownText = memo(function MarkdownText({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation('chat');
   const theme = useAppTheme();
-  const showSnackbar = useSnackbar();
+  const openLink = useOpenLink();
   const markdownStyles = useMemo(() => createMarkdownStyles(theme), [theme]);
   // A new renderer restarts its keys, so streamed text updates its views instead of remounting them.
-  const renderer = new ReplyRenderer(markdownStyles.text, (url) => {
-    Linking.openURL(url).catch(() => showSnackbar(t('linkFailed')));
-  });
+  const renderer = new ReplyRenderer(markdownStyles.text, openLink);
   const blocks = useMarkdown(text, {
     renderer,
     styles: markdownStyles,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MessageCards } from '@/components/chat/cards/MessageCards';
 import { Banner } from '@/components/common/Banner';
 
-import { Bubble, UserBubble } from './Bubble';
+import { AgentBubble, UserBubble } from './Bubble';
 import { MarkdownText } from './MarkdownText';
 import type { MessagePartProps } from './message-parts';
 import { ToolCallChip } from './ToolCallChip';
@@ -23,9 +23,9 @@ export function MessageBody({ message }: MessagePartProps): ReactElement {
     if (role === 'user') return <UserBubble text={text} />;
     if (role === 'tool') return <Banner icon="information-outline" text={text} />;
     return (
-      <Bubble author="agent">
+      <AgentBubble>
         <MarkdownText text={text} />
-      </Bubble>
+      </AgentBubble>
     );
   }
 

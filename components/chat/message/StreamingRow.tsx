@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useStreamedText } from '@/hooks/chat/use-thread-items';
 
-import { Bubble } from './Bubble';
+import { AgentBubble } from './Bubble';
 import { ProgressDots } from './ProgressDots';
 import { StreamingMarkdown } from './StreamingMarkdown';
 
@@ -15,8 +15,8 @@ interface StreamingRowProps {
 export function StreamingRow({ agentId, messageId }: StreamingRowProps): ReactElement {
   const text = useStreamedText(agentId, messageId);
   return (
-    <Bubble author="agent">
+    <AgentBubble>
       {text === '' ? <ProgressDots /> : <StreamingMarkdown key={messageId} text={text} />}
-    </Bubble>
+    </AgentBubble>
   );
 }

@@ -4,7 +4,7 @@ import { MessageAttachments } from '@/components/attachments/MessageAttachments'
 import type { MessagePublic } from '@/types/api.generated';
 
 import { MessageBody } from './MessageBody';
-import { MessageFooter } from './MessageFooter';
+import { MessageMetadata } from './MessageMetadata';
 import { TurnFailure } from './TurnFailure';
 
 export interface MessagePartProps {
@@ -17,5 +17,5 @@ export const MESSAGE_PARTS: ComponentType<MessagePartProps>[] = [
   MessageBody,
   MessageAttachments,
   TurnFailure,
-  MessageFooter,
+  MessageMetadata,
 ];

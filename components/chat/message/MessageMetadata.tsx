@@ -9,7 +9,7 @@ import { MessageCaption } from './MessageCaption';
 import { ReplyActions } from './ReplyActions';
 
 /** The message's time, and beside it the actions of a reply. */
-export function MessageFooter({ message }: MessagePartProps): ReactElement | null {
+export function MessageMetadata({ message }: MessagePartProps): ReactElement | null {
   const { t } = useTranslation('chat');
   const { formatTime } = useDateFormatter();
   const { id, role, text, turnId } = message;
