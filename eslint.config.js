@@ -20,6 +20,12 @@ const FORBIDDEN_LAYERS = {
   ],
 };
 
+const IGNORED_ARIA_PROP_SELECTORS = [
+  'JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+  "JSXOpeningElement[name.name='Text'] > JSXAttribute[name.name='aria-live']",
+  "JSXAttribute[name.name='aria-modal']",
+];
+
 function createProductConfig(filePattern, forbiddenLayers) {
   const layerPatterns = forbiddenLayers.map((layer) => ({
     regex: `^(@/|(\\.\\./)+)${layer}(/|$)`,
@@ -45,6 +51,10 @@ function createProductConfig(filePattern, forbiddenLayers) {
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Hand a stand-in to Services from dev/preview instead of branching on the web.',
         },
+        ...IGNORED_ARIA_PROP_SELECTORS.map((selector) => ({
+          selector,
+          message: 'React Native ignores this prop on a phone. Use its accessibility* equivalent.',
+        })),
       ],
     },
   };
