@@ -34,14 +34,14 @@ class _PhraseExtractor:
         return match
 
 
-def _extract_date(extractor: _PhraseExtractor, now: datetime) -> date | None:
-    today = now.date()
+def _extract_date(extractor: _PhraseExtractor, current_time: datetime) -> date | None:
+    today = current_time.date()
     if match := extractor.extract_phrase(rf"(?:by |for |due )?({'|'.join(DAY_OFFSETS)})"):
         return today + timedelta(days=DAY_OFFSETS[match[1].lower()])
     if match := extractor.extract_phrase(rf"(?:on |by |for |due )?(?:next |this )?({'|'.join(WEEKDAYS)})"):
         return today + timedelta(days=(WEEKDAYS.index(match[1].lower()) - today.weekday()) % 7 or 7)
     if match := extractor.extract_phrase(CALENDAR_DATE_PATTERN):
-        parsed_date = parser.parse(match[1], default=now).date()
+        parsed_date = parser.parse(match[1], default=current_time).date()
         has_year = "-" in match[1]
         return parsed_date if has_year or parsed_date >= today else parsed_date + relativedelta(years=1)
     return None
@@ -60,25 +60,29 @@ def _extract_time(extractor: _PhraseExtractor) -> time | None:
     return time(hour % 12 + 12 if is_afternoon else hour, minute)
 
 
-def _extract_local_time(extractor: _PhraseExtractor, now: datetime, default_time: time) -> datetime | None:
+def _extract_local_time(
+    extractor: _PhraseExtractor, current_time: datetime, default_time: time
+) -> datetime | None:
     if match := extractor.extract_phrase(DURATION_PATTERN):
         unit = {"min": "minutes"}.get(match[2].lower(), f"{match[2].lower()}s")
-        result = now + timedelta(**{unit: NUMBER_WORDS.get(match[1].lower()) or int(match[1])})
+        result = current_time + timedelta(**{unit: NUMBER_WORDS.get(match[1].lower()) or int(match[1])})
         return datetime.combine(result.date(), _extract_time(extractor) or result.time())
-    parsed_date, parsed_time = _extract_date(extractor, now), _extract_time(extractor)
+    parsed_date, parsed_time = _extract_date(extractor, current_time), _extract_time(extractor)
     if parsed_date:
         return datetime.combine(parsed_date, parsed_time or default_time)
     if parsed_time:
-        result = datetime.combine(now.date(), parsed_time)
-        return result if result > now else result + timedelta(days=1)
+        result = datetime.combine(current_time.date(), parsed_time)
+        return result if result > current_time else result + timedelta(days=1)
     return None
 
 
-def split_local_time(text: str, now: datetime, default_time: time = time(9)) -> tuple[str, str | None]:
+def split_local_time(
+    text: str, current_time: datetime, default_time: time = time(9)
+) -> tuple[str, str | None]:
     """Return `text` without its date and time, and that local time in ISO 8601 if there is one."""
     extractor = _PhraseExtractor(text)
     try:
-        local_time = _extract_local_time(extractor, now, default_time)
+        local_time = _extract_local_time(extractor, current_time, default_time)
     except parser.ParserError:
         local_time = None
     remaining_text = " ".join(extractor.remaining_text.split()).strip(" ,.:!?")

@@ -1,4 +1,4 @@
-"""Reduction of a request to the English wording that the intents match."""
+"""Normalization of the requests that the intents match, and of the texts that they take from them."""
 
 import json
 import re
@@ -29,3 +29,7 @@ def _build_english_suggestions() -> dict[str, str]:
 def normalize_request(text: str) -> str:
     """Translate a suggested request to English, and drop an opening such as "Could you please"."""
     return COURTESY_PATTERN.sub("", _build_english_suggestions().get(text, text))
+
+
+def capitalize_first_letter(text: str) -> str:
+    return text[:1].upper() + text[1:]

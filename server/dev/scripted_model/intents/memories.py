@@ -4,6 +4,7 @@ import re
 
 from dev.model_server import ScriptedReply, call_tool
 from dev.scripted_model.conversation import Conversation, Intent
+from dev.scripted_model.wording import capitalize_first_letter
 
 MEMORY_LINE_PATTERN = re.compile(r"^\[([0-9a-f]{8})\] (.+)$", re.MULTILINE)
 
@@ -20,7 +21,7 @@ def _find_memory_id(conversation: Conversation, subject: str) -> str | None:
 def save_memory(match: re.Match[str], conversation: Conversation) -> ScriptedReply:
     if conversation.tool_results:
         return ScriptedReply("I'll remember that.")
-    text = match["fact"][:1].upper() + match["fact"][1:]
+    text = capitalize_first_letter(match["fact"])
     if memory_id := _find_memory_id(conversation, "".join(text.partition(" is ")[:2])):
         return call_tool("update_memory", memory_id=memory_id, text=text)
     return call_tool("save_memory", text=text)

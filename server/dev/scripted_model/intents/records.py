@@ -7,12 +7,9 @@ from typing import Any
 from dev.model_server import ScriptedReply, call_tool
 from dev.scripted_model.conversation import Conversation, Intent
 from dev.scripted_model.dates import describe_local_time, split_local_time
+from dev.scripted_model.wording import capitalize_first_letter
 
 NOTE_TITLE_WORD_COUNT = 6
-
-
-def _capitalize_first_letter(text: str) -> str:
-    return text[:1].upper() + text[1:]
 
 
 def _get_label(record: dict[str, Any]) -> str:
@@ -29,21 +26,21 @@ def create_reminder(match: re.Match[str], conversation: Conversation) -> Scripte
     )
     if not text or fire_at is None:
         return ScriptedReply('Tell me what and when, as in "remind me to stretch in 20 minutes".')
-    return call_tool("create_reminder", text=_capitalize_first_letter(text), fire_at=fire_at)
+    return call_tool("create_reminder", text=capitalize_first_letter(text), fire_at=fire_at)
 
 
 def create_task(match: re.Match[str], conversation: Conversation) -> ScriptedReply:
     if conversation.tool_results:
         return ScriptedReply("It's on your task list.")
     title, due = split_local_time(match[1] or match[2], conversation.local_time, default_time=time(23, 59))
-    return call_tool("create_task", title=_capitalize_first_letter(title), due=due)
+    return call_tool("create_task", title=capitalize_first_letter(title), due=due)
 
 
 def create_note(match: re.Match[str], conversation: Conversation) -> ScriptedReply:
     if conversation.tool_results:
         return ScriptedReply("Saved in your notes.")
     title = " ".join(match["body"].split()[:NOTE_TITLE_WORD_COUNT])
-    return call_tool("create_note", title=_capitalize_first_letter(title), body=match["body"])
+    return call_tool("create_note", title=capitalize_first_letter(title), body=match["body"])
 
 
 def list_records(match: re.Match[str], conversation: Conversation) -> ScriptedReply:

@@ -6,6 +6,7 @@ import re
 from dev.model_server import ScriptedReply, call_tool
 from dev.scripted_model.conversation import Conversation, Intent
 from dev.scripted_model.dates import WEEKDAYS, describe_local_time, split_local_time
+from dev.scripted_model.wording import capitalize_first_letter
 
 RULES = {
     "hour": "FREQ=HOURLY",
@@ -27,7 +28,7 @@ def _split_schedule(match: re.Match[str], conversation: Conversation) -> tuple[s
     text, starts_at = split_local_time(request_text, conversation.local_time)
     _, default_start = split_local_time("in an hour" if period == "hour" else "at 9", conversation.local_time)
     text = re.sub(r"^remind me (?:to |about )?", "", text, flags=re.IGNORECASE)
-    return text[:1].upper() + text[1:], RULES[period], str(starts_at or default_start)
+    return capitalize_first_letter(text), RULES[period], str(starts_at or default_start)
 
 
 def create_repeating_reminder(match: re.Match[str], conversation: Conversation) -> ScriptedReply:
