@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { addCreationHandlers, buildJob } from '@/tests/support/activity';
-import { buildReminder, buildTask } from '@/tests/support/builders';
+import { buildJob, buildReminder, buildTask } from '@/tests/support/builders';
+import { addCreationHandlers } from '@/tests/support/fake-server/creation-handlers';
 import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
 
 // Friday, 12:30 in the user's zone.

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { addCreationHandlers, buildRoutine } from '@/tests/support/activity';
-import { buildAgent } from '@/tests/support/builders';
+import { buildAgent, buildRoutine } from '@/tests/support/builders';
+import { addCreationHandlers } from '@/tests/support/fake-server/creation-handlers';
 import { enterText, press, TestApp } from '@/tests/support/test-app';
 
 const lastRunAt = '2020-01-08T16:00:00Z';

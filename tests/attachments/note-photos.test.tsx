@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addCreationHandlers } from '@/tests/support/activity';
+import { addCreationHandlers } from '@/tests/support/fake-server/creation-handlers';
 import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
 
 import { buildLocalFile, serveAttachments } from './support';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildJob } from '@/tests/support/activity';
+import { buildJob } from '@/tests/support/builders';
 import { applyChange, press, TestApp } from '@/tests/support/test-app';
 import type { JobPublic, MessagePublic } from '@/types/api.generated';
 

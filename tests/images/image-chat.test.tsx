@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAttachment } from '@/tests/attachments/support';
-import { buildJob } from '@/tests/support/activity';
-import { buildAgent } from '@/tests/support/builders';
+import { buildAgent, buildJob } from '@/tests/support/builders';
 import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
 import type { ImageCard, ImageCreate, JobPublic } from '@/types/api.generated';
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addCreationHandlers, buildNote } from '@/tests/support/activity';
-import { buildAgent } from '@/tests/support/builders';
+import { buildAgent, buildNote } from '@/tests/support/builders';
+import { addCreationHandlers } from '@/tests/support/fake-server/creation-handlers';
 import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
 
 let app: TestApp;

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type {
   AgentPublic,
+  JobPublic,
   MessagePublic,
+  NotePublic,
   ReminderPublic,
+  RoutinePublic,
   TaskPublic,
   UserPublic,
 } from '@/types/api.generated';
@@ -96,6 +99,56 @@ export function buildReminder(overrides: Partial<ReminderPublic> = {}): Reminder
     rrule: null,
     state: 'scheduled',
     lastFiredAt: null,
+    ...overrides,
+  };
+}
+
+export function buildNote(overrides: Partial<NotePublic> = {}): NotePublic {
+  return {
+    ...buildRecordFields(),
+    agentId: null,
+    title: 'Ideas',
+    body: 'Blue door',
+    photoIds: [],
+    ...overrides,
+  };
+}
+
+export function buildRoutine(overrides: Partial<RoutinePublic> = {}): RoutinePublic {
+  return {
+    ...buildRecordFields(),
+    agentId: '',
+    title: 'News',
+    prompt: 'Check the news',
+    isPulse: false,
+    rrule: 'FREQ=DAILY',
+    timezone: 'America/Los_Angeles',
+    startsAt: '2020-01-09T08:00:00',
+    nextRunAt: '2020-01-09T16:00:00Z',
+    paused: false,
+    pauseErrorCode: null,
+    lastRunAt: null,
+    lastRunState: null,
+    lastResult: null,
+    lastErrorCode: null,
+    ...overrides,
+  };
+}
+
+export function buildJob(overrides: Partial<JobPublic> = {}): JobPublic {
+  return {
+    ...buildRecordFields(),
+    agentId: null,
+    type: 'browse',
+    state: 'running',
+    title: 'Compare prices',
+    summary: null,
+    result: null,
+    error: null,
+    errorCode: null,
+    dueAt: null,
+    startedAt: null,
+    endedAt: null,
     ...overrides,
   };
 }

@@ -1,8 +1,7 @@
 import { COLLECTION_NAMES } from '@/constants/collections';
 import type { SyncPage } from '@/types/api.generated';
 
-import { buildNote } from './activity';
-import { buildAgent, buildMessage, buildTask } from './builders';
+import { buildAgent, buildMessage, buildNote, buildTask } from './builders';
 import type { FakeServer } from './fake-server';
 
 export const LARGE_ACCOUNT = {

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildNote } from '@/tests/support/activity';
-import { buildAgent, buildReminder, buildTask } from '@/tests/support/builders';
+import { buildAgent, buildNote, buildReminder, buildTask } from '@/tests/support/builders';
 import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
 
 const AGENT = buildAgent();

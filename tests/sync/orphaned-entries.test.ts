@@ -2,8 +2,7 @@ import { setImmediate as settlePromises } from 'node:timers/promises';
 
 import type { Account } from '@/services/account/account';
 import { updateRecord } from '@/services/sync/record-edits';
-import { buildNote } from '@/tests/support/activity';
-import { buildAgent, buildTask } from '@/tests/support/builders';
+import { buildAgent, buildNote, buildTask } from '@/tests/support/builders';
 import { FakeApiError, FakeServer } from '@/tests/support/fake-server';
 import { createFakeServices, type FakeServices } from '@/tests/support/fakes';
 import { enqueueMessage, startAccount } from '@/tests/support/start-account';

@@ -1,7 +1,6 @@
 import type { Account } from '@/services/account/account';
 import { createDraftRepository } from '@/storage/repositories/drafts';
-import { buildNote } from '@/tests/support/activity';
-import { buildAgent, buildMessage, buildTask } from '@/tests/support/builders';
+import { buildAgent, buildMessage, buildNote, buildTask } from '@/tests/support/builders';
 import { FakeServer } from '@/tests/support/fake-server';
 import { createFakeServices, type FakeServices } from '@/tests/support/fakes';
 import { FakeStorage } from '@/tests/support/fakes/storage';
