@@ -9,6 +9,7 @@ const SETTLE_DELAY_MS = 1_500;
 test.use({
   serverEnvironment: { DESKMATES_ADMIN_TOKEN: ADMIN_TOKEN },
   deviceScaleFactor: 1.25,
+  timezoneId: 'Europe/Berlin',
   permissions: ['notifications'],
 });
 
