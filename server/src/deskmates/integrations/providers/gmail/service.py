@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import partial
 
+import orjson
+
 from deskmates.integrations.connection import Connection
 from deskmates.integrations.escaping import quote_words
 from deskmates.integrations.provider import JsonObject
@@ -61,7 +63,8 @@ def _build_message_url(message_id: str) -> str:
     return f"{MESSAGES_URL}/{encode_segment(message_id)}"
 
 
-def _parse_raw_item(item: JsonObject) -> Mail:
+def _parse_raw_response(body: bytes) -> Mail:
+    item = orjson.loads(body)
     return mime.parse_mail(base64.urlsafe_b64decode(item["raw"] + "=="), **_read_provider_fields(item))
 
 
@@ -92,8 +95,9 @@ class GmailService(MailService):
         return await asyncio.to_thread(mime.summarize_message, message, **_read_provider_fields(item))
 
     async def get_mail(self, message_id: str) -> Mail:
-        item = await self.connection.get_json(_build_message_url(message_id), query={"format": "raw"})
-        return await run_mime_function(self.connection, partial(_parse_raw_item, item), len(item["raw"]))
+        url = _build_message_url(message_id)
+        body = (await self.connection.send_request("GET", url, query={"format": "raw"})).body
+        return await run_mime_function(self.connection, partial(_parse_raw_response, body), len(body))
 
     async def save_draft(self, mail: OutgoingMail) -> None:
         await self._upload_mail("drafts", {"message": _describe_thread(mail)}, mail)
