@@ -1,7 +1,9 @@
 import json
 
 import pytest
+from limits import RateLimitItemPerMinute
 
+from deskmates.integrations import webhooks
 from dev.providers.sample_calls import CHAT_ID
 from dev.providers.slack import TEAM_ID, USER_ID
 from tests.integrations.workspace import read_fields, sign_body
@@ -105,6 +107,26 @@ async def test_wrong_secret_stores_nothing(workspace):
         await workspace.deliver_whatsapp_change(whatsapp, secret="wrong"), 403, "invalid_webhook_signature"
     )
     assert await workspace.get_result("read_messenger_messages") == {"items": [], "next_cursor": None}
+
+
+@pytest.fixture
+def low_delivery_rate(settings, monkeypatch):
+    settings.rate_limits_enabled = True
+    monkeypatch.setattr(webhooks, "DELIVERIES_PER_ACCOUNT", RateLimitItemPerMinute(1))
+
+
+async def test_deliveries_are_rate_limited(workspace, low_delivery_rate):
+    account = await workspace.connect("telegram")
+    await deliver_telegram_update(workspace, account, 1)
+
+    assert_error(await deliver_telegram_update(workspace, account, 2), 429, "rate_limited")
+
+
+async def test_delivery_with_a_wrong_secret_does_not_count_toward_the_rate(workspace, low_delivery_rate):
+    account = await workspace.connect("telegram")
+    await deliver_telegram_update(workspace, account, secret="wrong")
+
+    assert (await deliver_telegram_update(workspace, account)).status_code == 200
 
 
 @pytest.mark.parametrize("body", [b"{", b"5", b'{"message": {"text": "Hi"}}'])

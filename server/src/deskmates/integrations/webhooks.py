@@ -7,6 +7,7 @@ from uuid import UUID
 import orjson
 from fastapi import APIRouter, Request
 from fastapi.responses import PlainTextResponse
+from limits import RateLimitItemPerMinute
 from sqlmodel import col, delete, func, select
 
 from deskmates.agents.models import Agent
@@ -30,6 +31,7 @@ MAX_UPDATE_TEXT_LENGTH = 1_000
 # Anyone can write to a bot. Events beyond this count are stored but post no update.
 MAX_HOURLY_UPDATE_COUNT = 30
 EVENT_RETENTION = timedelta(days=90)
+DELIVERIES_PER_ACCOUNT = RateLimitItemPerMinute(600, namespace="webhook_delivery_per_account")
 
 UPDATE_TEXT = LocalizedText(en="New on {name}", es="Novedad en {name}", zh="{name} 有新动态")
 
@@ -147,6 +149,8 @@ async def _receive_delivery(
     except (ValueError, LookupError, TypeError, AttributeError):
         raise InvalidInputError(f"The body is not a JSON event of provider={provider_id}") from None
     if events:
+        account_key = str(receiver.id) if receiver else f"{provider_id}:{events[0].account_id}"
+        await resources.rate_limiter.enforce_limit(DELIVERIES_PER_ACCOUNT, account_key)
         await resources.database.run_transaction(store_events, provider_id, receiver, events)
     return webhook.build_response(payload)
 
