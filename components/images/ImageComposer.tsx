@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { ThemedTextInput } from '@/components/common/ThemedTextInput';
 import { radius, spacing } from '@/constants/theme';
 import { useDraft } from '@/hooks/chat/use-draft';
+import { showLatestMessages } from '@/hooks/chat/use-linked-sequence';
 import { useImagePrice } from '@/hooks/images/use-image-price';
 import { useImageRequest } from '@/hooks/images/use-image-request';
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -31,6 +32,7 @@ export function ImageComposer({ agent }: { agent: AgentPublic }): ReactElement {
     // Text that was edited while the request was pending is kept.
     updateDraft(({ text }) => ({ text: text === draft.text ? '' : text }));
     Keyboard.dismiss();
+    showLatestMessages();
   });
 
   return (
@@ -39,7 +41,6 @@ export function ImageComposer({ agent }: { agent: AgentPublic }): ReactElement {
         multiline
         aria-label={t('prompt')}
         placeholder={t('promptPlaceholder')}
-
         value={draft.text}
         onChangeText={(text) => updateDraft(() => ({ text }))}
         style={styles.input}

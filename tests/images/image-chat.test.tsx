@@ -61,6 +61,21 @@ test('orders an image at the shown price and clears the prompt', async () => {
   expect(screen.getByLabelText('Image description')).toHaveDisplayValue('');
 });
 
+test('ordering from an old message returns to the latest', async () => {
+  const app = new TestApp();
+  const agent = app.server.save('agents', buildAgent({ kind: 'image' }));
+  app.server.addMessage(agent.id, { role: 'user', text: 'An old prompt' });
+  setPrice(app, 5);
+  app.server.onRequest('POST /images', () => app.server.save('jobs', buildImageJob(agent.id)));
+  await app.open(`/agents/${agent.id}?message=1`);
+  await screen.findByText('Cost: 5 coins');
+
+  await enterText('Image description', PROMPT);
+  await press('Generate');
+
+  expect(await screen.findByTestId('thread-list')).toBeOnTheScreen();
+});
+
 test('offers coins instead of Generate when the balance is low', async () => {
   await openImageChat({ coinBalance: 4 });
 
