@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -38,6 +40,9 @@ function createPlatformProject(platform) {
 // A `.test.tsx` file renders and runs on both phone presets. A `.test.ts` file runs once.
 module.exports = {
   testTimeout: 300_000,
+  // A worker's memory grows with each file that renders the app.
+  workerIdleMemoryLimit: '1500MB',
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
