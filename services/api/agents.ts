@@ -2,6 +2,8 @@ import type { Account } from '@/services/account/account';
 import { applyServerChanges } from '@/services/sync/apply-changes';
 import type { AgentCreate, AgentPublic, AgentUpdate } from '@/types/api.generated';
 
+import { getDeletionTimeout } from './threads';
+
 export async function createAgent(account: Account, body: AgentCreate): Promise<AgentPublic> {
   const { data } = await account.api.post<AgentPublic>('/agents', body);
   applyServerChanges(account, { agents: [data] });
@@ -17,8 +19,9 @@ export async function updateAgent(
   applyServerChanges(account, { agents: [data] });
 }
 
-export async function deleteAgent(account: Account, { id, revision }: AgentPublic): Promise<void> {
-  await account.api.delete(`/agents/${id}`);
+export async function deleteAgent(account: Account, agent: AgentPublic): Promise<void> {
+  const { id, revision } = agent;
+  await account.api.delete(`/agents/${id}`, { timeout: getDeletionTimeout(agent) });
   applyServerChanges(account, { deletions: [{ recordType: 'agents', id, revision }] });
 }
 

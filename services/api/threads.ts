@@ -1,8 +1,10 @@
-import { MESSAGE_PAGE_SIZE } from '@/constants/limits';
+import { MESSAGE_PAGE_SIZE, REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import type { Account } from '@/services/account/account';
 import { applyServerChanges, dropClearedMessages } from '@/services/sync/apply-changes';
 import type { ResponseBody } from '@/types/api';
 import type { AgentPublic, MessageCancelRequest } from '@/types/api.generated';
+
+const DELETION_TIMEOUT_MS_PER_MESSAGE = 1;
 
 type MessagePage = ResponseBody<'/agents/{agent_id}/messages', 'get'>;
 
@@ -39,8 +41,15 @@ export async function loadNewestPage(account: Account, agentId: string): Promise
   dropMessages(agentId, ({ id }) => staleIds.has(id));
 }
 
-export async function clearThread(account: Account, agentId: string): Promise<void> {
-  const { data } = await account.api.delete<AgentPublic>(`/agents/${agentId}/messages`);
+/** The server answers a deletion only after it has deleted every message of the thread. */
+export function getDeletionTimeout(agent: AgentPublic): number {
+  return REQUEST_TIMEOUT_MS + agent.lastSequence * DELETION_TIMEOUT_MS_PER_MESSAGE;
+}
+
+export async function clearThread(account: Account, agent: AgentPublic): Promise<void> {
+  const { data } = await account.api.delete<AgentPublic>(`/agents/${agent.id}/messages`, {
+    timeout: getDeletionTimeout(agent),
+  });
   applyServerChanges(account, { agents: [data] });
 }
 

@@ -68,6 +68,17 @@ describe('clearing', () => {
   });
 });
 
+test('clearing a long thread has a longer timeout', async () => {
+  app.server.update('agents', agent.id, { lastSequence: 100_000 });
+  await openThreadWith({ text: 'Old reply' });
+
+  await press('Clear chat');
+  await press('Clear');
+
+  const request = app.server.requests.find(({ route }) => route.startsWith('DELETE'));
+  expect(request?.timeoutMs).toBeGreaterThan(100_000);
+});
+
 describe('draft', () => {
   beforeEach(async () => {
     await openThreadWith();

@@ -9,6 +9,7 @@ export interface FakeRequest<Body = unknown> {
   params: Record<string, string>;
   query: Record<string, string | number | undefined>;
   body: Body;
+  timeoutMs: number | undefined;
 }
 
 /** Thrown by a handler to answer with an error, over HTTP or as a socket acknowledgement. */
@@ -77,6 +78,7 @@ export class FakeTransport {
       params: { ...match?.pattern.exec(route)?.groups },
       query: config.params ?? {},
       body: (typeof config.data === 'string' ? JSON.parse(config.data) : config.data) as never,
+      timeoutMs: config.timeout,
     };
     this.requests.push(request);
 
