@@ -56,15 +56,15 @@ test('token use is charted by day, and a daily limit is saved', async ({
   for (const dayCount of [1, 2]) {
     await server.advanceClock(86_400);
     await sendMessage(page, 'Hello');
-    await expect
-      .poll(() => fetchEntries(user))
-      .toHaveLength(dayCount);
+    await expect.poll(() => fetchEntries(user)).toHaveLength(dayCount);
     await expect(getButton(page, 'Send')).toBeVisible();
   }
   const data = { agentId: agent.id, title: 'Tasks', prompt: 'Show my tasks', rrule: 'FREQ=WEEKLY' };
   const routine = await (await user.api.post('/routines', { data })).json();
   await user.api.post(`/routines/${routine.id}/run`);
-  await expect.poll(async () => (await fetchEntries(user)).at(-1)?.backgroundTokens).toBeGreaterThan(0);
+  await expect
+    .poll(async () => (await fetchEntries(user)).at(-1)?.backgroundTokens)
+    .toBeGreaterThan(0);
 
   await page.goto('/settings');
   await getButton(page, 'Usage').click();
