@@ -54,7 +54,9 @@ def compile_url_template(template: str) -> re.Pattern[str]:
     )
 
 
-def route(method: str, url_template: str, *, is_public: bool = False) -> Callable[[HandlerT], HandlerT]:
+def declare_route(
+    method: str, url_template: str, *, is_public: bool = False
+) -> Callable[[HandlerT], HandlerT]:
     """Mark a method of a `FakeApi`. It receives the request and then each placeholder's value."""
 
     def mark_handler(handler: HandlerT) -> HandlerT:

@@ -1,4 +1,4 @@
-from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, route
+from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, declare_route
 
 API_URL = "https://discord.com/api/v10"
 GUILD_ID = "9000"
@@ -48,17 +48,17 @@ class FakeDiscord(FakeApi):
         rate_limit = {"retry_after": 0.01, "global": False} if status == 429 else {}
         return FakeResponse(status, {"code": 0, "message": message, **rate_limit})
 
-    @route("GET", API_URL + "/guilds/{id}/channels")
+    @declare_route("GET", API_URL + "/guilds/{id}/channels")
     def list_channels(self, _request: FakeRequest, guild_id: str) -> object:
         return [
             {"id": CHANNEL_ID, "type": 0, "name": "general", "guild_id": guild_id, "flags": 0, "position": 0}
         ]
 
-    @route("GET", API_URL + "/channels/{id}")
+    @declare_route("GET", API_URL + "/channels/{id}")
     def get_thread(self, _request: FakeRequest, thread_id: str) -> object:
         return {"id": thread_id, "type": 11, "parent_id": CHANNEL_ID if thread_id in self.items else "1"}
 
-    @route("GET", API_URL + "/channels/{id}/messages")
+    @declare_route("GET", API_URL + "/channels/{id}/messages")
     def list_messages(self, request: FakeRequest, channel_id: str) -> object:
         messages = [
             message
@@ -68,10 +68,10 @@ class FakeDiscord(FakeApi):
         ]
         return messages[: int(request.query["limit"])]
 
-    @route("POST", API_URL + "/channels/{id}/messages")
+    @declare_route("POST", API_URL + "/channels/{id}/messages")
     def post_message(self, request: FakeRequest, _channel_id: str) -> object:
         return self.add_message(request.body["content"])
 
-    @route("DELETE", API_URL + "/users/@me/guilds/{id}")
+    @declare_route("DELETE", API_URL + "/users/@me/guilds/{id}")
     def leave_guild(self, _request: FakeRequest, _guild_id: str) -> object:
         return FakeResponse(204)

@@ -7,8 +7,8 @@ from dev.providers.base import (
     FakeResponse,
     JsonObject,
     contains_words,
+    declare_route,
     find_quoted_words,
-    route,
 )
 
 API_URL = "https://api.github.com"
@@ -98,7 +98,7 @@ class FakeGitHub(FakeApi):
         }
         return self.items[str(number)]
 
-    @route("GET", API_URL + "/user")
+    @declare_route("GET", API_URL + "/user")
     def get_user(self, _request: FakeRequest) -> object:
         profile = _fill_fields("bio blog company email hireable location name", None)
         return (
@@ -108,11 +108,11 @@ class FakeGitHub(FakeApi):
             | self._timestamps
         )
 
-    @route("GET", API_URL + "/user/repos")
+    @declare_route("GET", API_URL + "/user/repos")
     def list_repositories(self, _request: FakeRequest) -> object:
         return [REPOSITORY]
 
-    @route("GET", API_URL + "/search/issues")
+    @declare_route("GET", API_URL + "/search/issues")
     def search_issues(self, request: FakeRequest) -> object:
         terms, page_number = request.query["q"].split(), int(request.query["page"])
         issues = [
@@ -127,7 +127,7 @@ class FakeGitHub(FakeApi):
         totals = {"total_count": len(issues), "incomplete_results": False, "search_type": "lexical"}
         return FakeResponse(200, {"items": page, **totals}, headers)
 
-    @route("GET", API_URL + "/search/code")
+    @declare_route("GET", API_URL + "/search/code")
     def search_code(self, request: FakeRequest) -> object:
         return {
             "items": [README_ENTRY]
@@ -135,21 +135,21 @@ class FakeGitHub(FakeApi):
             else []
         }
 
-    @route("POST", REPOSITORY_URL + "/issues")
+    @declare_route("POST", REPOSITORY_URL + "/issues")
     def create_issue(self, request: FakeRequest) -> object:
         return FakeResponse(201, self._add_issue({name: request.body[name] for name in ("title", "body")}))
 
-    @route("GET", REPOSITORY_URL + "/issues/{number}")
-    @route("PATCH", REPOSITORY_URL + "/issues/{number}")
+    @declare_route("GET", REPOSITORY_URL + "/issues/{number}")
+    @declare_route("PATCH", REPOSITORY_URL + "/issues/{number}")
     def get_or_update_issue(self, request: FakeRequest, number: str) -> object:
         self.items[number] |= request.body or {}
         return self.items[number]
 
-    @route("GET", REPOSITORY_URL + "/issues/{number}/comments")
+    @declare_route("GET", REPOSITORY_URL + "/issues/{number}/comments")
     def list_comments(self, _request: FakeRequest, number: str) -> object:
         return self.comments[number]
 
-    @route("POST", REPOSITORY_URL + "/issues/{number}/comments")
+    @declare_route("POST", REPOSITORY_URL + "/issues/{number}/comments")
     def add_comment(self, request: FakeRequest, number: str) -> object:
         comment = (
             _build_node(self.allocate_number(), "issue") | self._timestamps | {"user": USER} | request.body
@@ -157,15 +157,15 @@ class FakeGitHub(FakeApi):
         self.comments[number].append(comment)
         return FakeResponse(201, comment)
 
-    @route("GET", REPOSITORY_URL + "/pulls/{number}/files")
+    @declare_route("GET", REPOSITORY_URL + "/pulls/{number}/files")
     def list_changed_files(self, _request: FakeRequest, _number: str) -> object:
         return [{"filename": "README.md", "status": "modified", "patch": "@@ -1 +1 @@\n-# Website\n+# Site"}]
 
-    @route("GET", REPOSITORY_URL + "/contents/{path*}")
+    @declare_route("GET", REPOSITORY_URL + "/contents/{path*}")
     def get_contents(self, _request: FakeRequest, path: str) -> object:
         file = README_ENTRY | {"encoding": "base64", "content": base64.encodebytes(README_TEXT).decode()}
         return {"": [README_ENTRY], "README.md": file}[path]
 
-    @route("DELETE", API_URL + "/applications/{client_id}/grant", is_public=True)
+    @declare_route("DELETE", API_URL + "/applications/{client_id}/grant", is_public=True)
     def revoke_grant(self, _request: FakeRequest, _client_id: str) -> object:
         return FakeResponse(204)

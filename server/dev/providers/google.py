@@ -11,8 +11,8 @@ from dev.providers.base import (
     FakeResponse,
     JsonObject,
     contains_words,
+    declare_route,
     find_quoted_words,
-    route,
 )
 from dev.providers.samples import SAMPLE_ATTACHMENT_NAME, SAMPLE_EVENTS, SAMPLE_MAILS
 
@@ -34,7 +34,7 @@ class FakeGoogleApi(FakeApi):
             status, {"error": {"code": status, "message": message, "errors": [{"reason": reason}]}}
         )
 
-    @route("GET", "https://openidconnect.googleapis.com/v1/userinfo")
+    @declare_route("GET", "https://openidconnect.googleapis.com/v1/userinfo")
     def get_profile(self, request: FakeRequest) -> object:
         return {"sub": f"id-{request.account}", "email": request.account}
 
@@ -64,7 +64,7 @@ class FakeGoogleCalendar(FakeGoogleApi):
         parsed_time = datetime.fromisoformat(time.get("dateTime") or time["date"])
         return parsed_time.replace(tzinfo=parsed_time.tzinfo or self.today.tzinfo)
 
-    @route("GET", EVENTS_URL)
+    @declare_route("GET", EVENTS_URL)
     def list_events(self, request: FakeRequest) -> object:
         start, end = (datetime.fromisoformat(request.query[name]) for name in ("timeMin", "timeMax"))
         events = [
@@ -75,19 +75,19 @@ class FakeGoogleCalendar(FakeGoogleApi):
         page, next_offset = self.slice_page(events, request.query.get("pageToken"))
         return omit_none({"items": page, "nextPageToken": next_offset})
 
-    @route("POST", EVENTS_URL)
+    @declare_route("POST", EVENTS_URL)
     def create_event(self, request: FakeRequest) -> object:
         return self._store_event(request.body["id"], request.body)
 
-    @route("GET", EVENTS_URL + "/{id}")
+    @declare_route("GET", EVENTS_URL + "/{id}")
     def get_event(self, _request: FakeRequest, event_id: str) -> object:
         return self.items[event_id]
 
-    @route("PATCH", EVENTS_URL + "/{id}")
+    @declare_route("PATCH", EVENTS_URL + "/{id}")
     def update_event(self, request: FakeRequest, event_id: str) -> object:
         return self._store_event(event_id, self.items[event_id] | request.body)
 
-    @route("DELETE", EVENTS_URL + "/{id}")
+    @declare_route("DELETE", EVENTS_URL + "/{id}")
     def delete_event(self, _request: FakeRequest, event_id: str) -> object:
         del self.items[event_id]
         return FakeResponse(204)
@@ -122,7 +122,7 @@ class FakeGmail(FakeGoogleApi):
         }
         return reference
 
-    @route("GET", MESSAGES_URL)
+    @declare_route("GET", MESSAGES_URL)
     def list_messages(self, request: FakeRequest) -> object:
         terms = request.query["q"].split()
         required_labels = {label for term, label in LABELS_BY_TERM.items() if term in terms}
@@ -137,7 +137,7 @@ class FakeGmail(FakeGoogleApi):
         page, next_offset = self.slice_page(references, request.query.get("pageToken"))
         return omit_none({"messages": page or None, "nextPageToken": next_offset})
 
-    @route("GET", MESSAGES_URL + "/{id}")
+    @declare_route("GET", MESSAGES_URL + "/{id}")
     def get_message(self, request: FakeRequest, message_id: str) -> object:
         item = self.items[message_id]
         if request.query["format"] == "raw":
@@ -145,18 +145,18 @@ class FakeGmail(FakeGoogleApi):
         headers = [{"name": name, "value": str(value)} for name, value in _parse_raw_message(item).items()]
         return omit_none(item | {"raw": None, "payload": {"headers": headers}})
 
-    @route("POST", MESSAGES_URL + "/{id}/trash")
+    @declare_route("POST", MESSAGES_URL + "/{id}/trash")
     def trash_message(self, _request: FakeRequest, message_id: str) -> object:
         self.items[message_id]["labelIds"] = ["TRASH"]
         return {"id": message_id}
 
-    @route("POST", MAIL_UPLOAD_URL + "/messages/send")
+    @declare_route("POST", MAIL_UPLOAD_URL + "/messages/send")
     def send_message(self, request: FakeRequest) -> object:
         reference = self.add_message(request.content, ["SENT"], request.body.get("threadId"))
         self.sent_messages.append(_parse_raw_message(self.items[reference["id"]]))
         return reference
 
-    @route("POST", MAIL_UPLOAD_URL + "/drafts")
+    @declare_route("POST", MAIL_UPLOAD_URL + "/drafts")
     def create_draft(self, request: FakeRequest) -> object:
         reference = self.add_message(request.content, ["DRAFT"], request.body["message"].get("threadId"))
         return {"id": f"draft-{reference['id']}", "message": reference}

@@ -1,7 +1,7 @@
 import re
 
 from deskmates.integrations.transport import omit_none
-from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, contains_words, route
+from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, contains_words, declare_route
 
 API_URL = "https://api.atlassian.com/ex/jira/{cloud_id}/rest/api/3"
 STATUSES_BY_TRANSITION_ID = {
@@ -38,7 +38,7 @@ class FakeJira(FakeApi):
     def build_error(self, status: int, message: str) -> FakeResponse:
         return FakeResponse(status, {"errorMessages": [], "errors": {"request": message}})
 
-    @route("GET", "https://api.atlassian.com/oauth/token/accessible-resources")
+    @declare_route("GET", "https://api.atlassian.com/oauth/token/accessible-resources")
     def list_sites(self, _request: FakeRequest) -> object:
         return [
             {
@@ -50,46 +50,46 @@ class FakeJira(FakeApi):
             for name in self.site_names
         ]
 
-    @route("GET", API_URL + "/myself")
+    @declare_route("GET", API_URL + "/myself")
     def get_user(self, _request: FakeRequest, _cloud_id: str) -> object:
         return {"accountId": "account1", "displayName": "Demo"}
 
-    @route("GET", API_URL + "/project/search")
+    @declare_route("GET", API_URL + "/project/search")
     def list_projects(self, _request: FakeRequest, _cloud_id: str) -> object:
         return {"values": [{"key": "OPS", "name": "Operations"}], "isLast": True}
 
-    @route("GET", API_URL + "/issue/createmeta/OPS/issuetypes")
+    @declare_route("GET", API_URL + "/issue/createmeta/OPS/issuetypes")
     def list_issue_types(self, _request: FakeRequest, _cloud_id: str) -> object:
         return {"issueTypes": [{"id": type_id, "name": name} for type_id, name in ISSUE_TYPE_NAMES.items()]}
 
-    @route("POST", API_URL + "/search/jql")
+    @declare_route("POST", API_URL + "/search/jql")
     def search_issues(self, request: FakeRequest, _cloud_id: str) -> object:
         words = " ".join(re.findall(r'text ~ "([^"]*)"', request.body["jql"])).split()
         issues = [issue for issue in self.items.values() if contains_words(issue["fields"]["summary"], words)]
         page, next_offset = self.slice_page(issues, request.body.get("nextPageToken"))
         return omit_none({"issues": page, "nextPageToken": next_offset, "isLast": next_offset is None})
 
-    @route("POST", API_URL + "/issue")
+    @declare_route("POST", API_URL + "/issue")
     def create_issue(self, request: FakeRequest, _cloud_id: str) -> object:
         return FakeResponse(201, self._add_issue(request.body["fields"]))
 
-    @route("GET", API_URL + "/issue/{key}")
+    @declare_route("GET", API_URL + "/issue/{key}")
     def get_issue(self, _request: FakeRequest, _cloud_id: str, key: str) -> object:
         return self.items[key]
 
-    @route("POST", API_URL + "/issue/{key}/comment")
+    @declare_route("POST", API_URL + "/issue/{key}/comment")
     def add_comment(self, request: FakeRequest, _cloud_id: str, key: str) -> object:
         comment = request.body | {"author": {"displayName": "Demo"}, "created": self.today.isoformat()}
         self.items[key]["fields"]["comment"]["comments"].append(comment)
         self.items[key]["fields"]["comment"]["total"] += 1
         return FakeResponse(201, comment)
 
-    @route("GET", API_URL + "/issue/{key}/transitions")
+    @declare_route("GET", API_URL + "/issue/{key}/transitions")
     def list_transitions(self, _request: FakeRequest, _cloud_id: str, _key: str) -> object:
         statuses = STATUSES_BY_TRANSITION_ID.items()
         return {"transitions": [{"id": transition_id, "to": status} for transition_id, status in statuses]}
 
-    @route("POST", API_URL + "/issue/{key}/transitions")
+    @declare_route("POST", API_URL + "/issue/{key}/transitions")
     def apply_transition(self, request: FakeRequest, _cloud_id: str, key: str) -> object:
         self.items[key]["fields"]["status"] = STATUSES_BY_TRANSITION_ID[request.body["transition"]["id"]]
         return FakeResponse(204)

@@ -1,6 +1,6 @@
 import hmac
 
-from dev.providers.base import FakeApi, FakeRequest, FakeResponse, route
+from dev.providers.base import FakeApi, FakeRequest, FakeResponse, declare_route
 
 BOT_URL = "https://api.telegram.org/bot{token}"
 GRAPH_NODE_URL = "https://graph.facebook.com/{version}/{id}"
@@ -29,7 +29,7 @@ class FakeTelegram(FakeApi):
         parameters = {"parameters": {"retry_after": 0}} if status == 429 else {}
         return FakeResponse(status, {"ok": False, "error_code": status, "description": message, **parameters})
 
-    @route("POST", BOT_URL + "/getMe")
+    @declare_route("POST", BOT_URL + "/getMe")
     def get_bot(self, _request: FakeRequest, token: str) -> object:
         bot = {
             "id": int(token.partition(":")[0]),
@@ -39,12 +39,12 @@ class FakeTelegram(FakeApi):
         }
         return {"ok": True, "result": bot | dict.fromkeys(BOT_CAPABILITIES, False)}
 
-    @route("POST", BOT_URL + "/setWebhook")
-    @route("POST", BOT_URL + "/deleteWebhook")
+    @declare_route("POST", BOT_URL + "/setWebhook")
+    @declare_route("POST", BOT_URL + "/deleteWebhook")
     def change_webhook(self, _request: FakeRequest, _token: str) -> object:
         return {"ok": True, "result": True}
 
-    @route("POST", BOT_URL + "/sendMessage")
+    @declare_route("POST", BOT_URL + "/sendMessage")
     def send_message(self, request: FakeRequest, _token: str) -> object:
         message = {
             "message_id": self.allocate_number(),
@@ -64,7 +64,7 @@ class FakeWhatsApp(FakeApi):
         error = {"message": message, "type": "OAuthException", "code": code}
         return FakeResponse(400 if status < 500 else 500, {"error": error})
 
-    @route("GET", GRAPH_NODE_URL)
+    @declare_route("GET", GRAPH_NODE_URL)
     def get_phone_number(self, request: FakeRequest, _version: str, phone_number_id: str) -> object:
         access_token = request.headers["Authorization"].removeprefix("Bearer ")
         expected_proof = hmac.digest(WHATSAPP_APP_SECRET.encode(), access_token.encode(), "sha256").hex()
@@ -72,11 +72,11 @@ class FakeWhatsApp(FakeApi):
             return self.build_error(400, "Invalid appsecret_proof provided in the API argument")
         return {"id": phone_number_id, "display_phone_number": "+1 555 0100"}
 
-    @route("POST", GRAPH_NODE_URL + "/subscribed_apps")
-    @route("DELETE", GRAPH_NODE_URL + "/subscribed_apps")
+    @declare_route("POST", GRAPH_NODE_URL + "/subscribed_apps")
+    @declare_route("DELETE", GRAPH_NODE_URL + "/subscribed_apps")
     def change_subscription(self, _request: FakeRequest, _version: str, _account_id: str) -> object:
         return {"success": True}
 
-    @route("POST", GRAPH_NODE_URL + "/messages")
+    @declare_route("POST", GRAPH_NODE_URL + "/messages")
     def send_message(self, _request: FakeRequest, _version: str, _phone_number_id: str) -> object:
         return {"messaging_product": "whatsapp", "messages": [{"id": f"wamid.{self.allocate_number()}"}]}

@@ -10,8 +10,8 @@ from dev.providers.base import (
     FakeResponse,
     JsonObject,
     contains_words,
+    declare_route,
     find_quoted_words,
-    route,
 )
 from dev.providers.samples import SAMPLE_ATTACHMENT_NAME, SAMPLE_EVENTS, SAMPLE_MAILS
 
@@ -32,7 +32,7 @@ class FakeGraphApi(FakeApi):
         next_link = f"{request.url}?{urlencode({**request.query, '$skip': next_offset})}"
         return {"value": page, "@odata.nextLink": next_link} if next_offset else {"value": page}
 
-    @route("GET", USER_URL)
+    @declare_route("GET", USER_URL)
     def get_profile(self, request: FakeRequest) -> object:
         return {"id": f"id-{request.account}", "mail": None, "userPrincipalName": request.account}
 
@@ -61,7 +61,7 @@ class FakeOutlookCalendar(FakeGraphApi):
         self.items[event_id] = fields | {"id": event_id}
         return self.items[event_id]
 
-    @route("GET", USER_URL + "/calendarView")
+    @declare_route("GET", USER_URL + "/calendarView")
     def list_events(self, request: FakeRequest) -> object:
         start, end = (datetime.fromisoformat(request.query[f"{name}DateTime"]) for name in ("start", "end"))
         events = [
@@ -71,17 +71,17 @@ class FakeOutlookCalendar(FakeGraphApi):
         ]
         return self.build_collection(request, events)
 
-    @route("POST", USER_URL + "/events")
+    @declare_route("POST", USER_URL + "/events")
     def create_event(self, request: FakeRequest) -> object:
         return FakeResponse(201, self._add_event(request.body))
 
-    @route("GET", USER_URL + "/events/{id}")
-    @route("PATCH", USER_URL + "/events/{id}")
+    @declare_route("GET", USER_URL + "/events/{id}")
+    @declare_route("PATCH", USER_URL + "/events/{id}")
     def get_or_update_event(self, request: FakeRequest, event_id: str) -> object:
         self.items[event_id] |= request.body or {}
         return self.items[event_id]
 
-    @route("DELETE", USER_URL + "/events/{id}")
+    @declare_route("DELETE", USER_URL + "/events/{id}")
     def delete_event(self, _request: FakeRequest, event_id: str) -> object:
         del self.items[event_id]
         return FakeResponse(204)
@@ -118,7 +118,7 @@ class FakeOutlookMail(FakeGraphApi):
         }
         return self.items[f"mail{number}"]
 
-    @route("GET", USER_URL + "/mailFolders/{id}/messages")
+    @declare_route("GET", USER_URL + "/mailFolders/{id}/messages")
     def list_messages(self, request: FakeRequest, folder_id: str) -> object:
         words = find_quoted_words(json.loads(request.query.get("$search", '""')))
         is_unread_only = "isRead eq false" in request.query.get("$filter", "")
@@ -131,43 +131,43 @@ class FakeOutlookMail(FakeGraphApi):
         ]
         return self.build_collection(request, messages)
 
-    @route("GET", MESSAGE_URL)
+    @declare_route("GET", MESSAGE_URL)
     def get_message(self, _request: FakeRequest, message_id: str) -> object:
         return self.items[message_id]
 
-    @route("POST", USER_URL + "/messages")
-    @route("POST", MESSAGE_URL + "/createReply")
+    @declare_route("POST", USER_URL + "/messages")
+    @declare_route("POST", MESSAGE_URL + "/createReply")
     def create_draft(self, request: FakeRequest, _original_id: str = "") -> object:
         return FakeResponse(201, self._add_message("drafts", request.body.get("message", request.body)))
 
-    @route("POST", USER_URL + "/sendMail")
-    @route("POST", MESSAGE_URL + "/reply")
+    @declare_route("POST", USER_URL + "/sendMail")
+    @declare_route("POST", MESSAGE_URL + "/reply")
     def send_message(self, request: FakeRequest, _original_id: str = "") -> object:
         self._add_message("sentitems", request.body["message"])
         return FakeResponse(202)
 
-    @route("POST", MESSAGE_URL + "/send")
+    @declare_route("POST", MESSAGE_URL + "/send")
     def send_draft(self, _request: FakeRequest, message_id: str) -> object:
         self.items[message_id]["parentFolderId"] = "sentitems"
         return FakeResponse(202)
 
-    @route("POST", MESSAGE_URL + "/move")
+    @declare_route("POST", MESSAGE_URL + "/move")
     def move_message(self, request: FakeRequest, message_id: str) -> object:
         self.items[message_id]["parentFolderId"] = request.body["destinationId"]
         return FakeResponse(201, self.items[message_id])
 
-    @route("POST", MESSAGE_URL + "/attachments")
+    @declare_route("POST", MESSAGE_URL + "/attachments")
     def add_attachment(self, request: FakeRequest, message_id: str) -> object:
         self.items[message_id]["attachments"].append(request.body)
         return FakeResponse(201, request.body)
 
-    @route("POST", MESSAGE_URL + "/attachments/createUploadSession")
+    @declare_route("POST", MESSAGE_URL + "/attachments/createUploadSession")
     def create_upload_session(self, request: FakeRequest, message_id: str) -> object:
         attachment = {"name": request.body["AttachmentItem"]["name"], "contentBytes": ""}
         self.items[message_id]["attachments"].append(attachment)
         return FakeResponse(201, {"uploadUrl": f"{UPLOAD_URL}/{message_id}?authtoken=fake"})
 
-    @route("PUT", UPLOAD_URL + "/{id}", is_public=True)
+    @declare_route("PUT", UPLOAD_URL + "/{id}", is_public=True)
     def upload_chunk(self, request: FakeRequest, message_id: str) -> object:
         attachment = self.items[message_id]["attachments"][-1]
         content = base64.b64decode(attachment["contentBytes"])

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, contains_words, route
+from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, contains_words, declare_route
 
 API_URL = "https://api.notion.com/v1"
 WORKSPACE_ID = str(UUID(int=1_000))
@@ -77,17 +77,17 @@ class FakeNotion(FakeApi):
         code = ERROR_CODES.get(status, "validation_error")
         return FakeResponse(status, {"object": "error", "status": status, "code": code, "message": message})
 
-    @route("POST", API_URL + "/search")
+    @declare_route("POST", API_URL + "/search")
     def search_pages(self, request: FakeRequest) -> object:
         return self._list_pages(request, request.body["query"].split())
 
-    @route("POST", API_URL + "/data_sources/{id}/query")
+    @declare_route("POST", API_URL + "/data_sources/{id}/query")
     def query_rows(self, request: FakeRequest, _data_source_id: str) -> object:
         conditions = request.body.get("filter", {}).get("and", [])
         operands = [(entry.get("select") or entry["title"]).values() for entry in conditions]
         return self._list_pages(request, [str(value) for values in operands for value in values])
 
-    @route("GET", API_URL + "/data_sources/{id}")
+    @declare_route("GET", API_URL + "/data_sources/{id}")
     def get_data_source(self, _request: FakeRequest, data_source_id: str) -> object:
         properties = {
             "Client": {"id": "title", "name": "Client", "description": None, "type": "title", "title": {}},
@@ -101,16 +101,16 @@ class FakeNotion(FakeApi):
         }
         return {"object": "data_source", "id": data_source_id, "properties": properties}
 
-    @route("GET", API_URL + "/pages/{id}")
+    @declare_route("GET", API_URL + "/pages/{id}")
     def get_page(self, _request: FakeRequest, page_id: str) -> object:
         return self.items[page_id]
 
-    @route("GET", API_URL + "/pages/{id}/markdown")
+    @declare_route("GET", API_URL + "/pages/{id}/markdown")
     def get_markdown(self, _request: FakeRequest, page_id: str) -> object:
         content = {"markdown": self.texts[page_id], "truncated": False, "unknown_block_ids": []}
         return {"object": "page_markdown", "id": page_id, **content}
 
-    @route("POST", API_URL + "/pages")
+    @declare_route("POST", API_URL + "/pages")
     def create_page(self, request: FakeRequest) -> object:
         properties = request.body["properties"]
         stage = properties["Stage"]["select"]["name"] if "Stage" in properties else None
@@ -118,7 +118,7 @@ class FakeNotion(FakeApi):
             _join_runs(properties["title"]["title"]), stage, _join_blocks(request.body["children"])
         )
 
-    @route("PATCH", API_URL + "/blocks/{id}/children")
+    @declare_route("PATCH", API_URL + "/blocks/{id}/children")
     def append_blocks(self, request: FakeRequest, page_id: str) -> object:
         self.texts[page_id] += "\n" + _join_blocks(request.body["children"])
         return {

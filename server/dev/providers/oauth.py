@@ -6,7 +6,7 @@ import re
 import secrets
 from collections.abc import Mapping
 
-from dev.providers.base import DEMO_ACCOUNT, FakeApi, FakeRequest, FakeResponse, JsonObject, route
+from dev.providers.base import DEMO_ACCOUNT, FakeApi, FakeRequest, FakeResponse, JsonObject, declare_route
 from dev.providers.discord import GUILD_ID
 from dev.providers.notion import WORKSPACE_ID
 
@@ -68,28 +68,28 @@ class FakeOAuth(FakeApi):
         self.refresh_tokens.add(refresh_token)
         return reply | {"access_token": access_token, "refresh_token": refresh_token}
 
-    @route("POST", "https://oauth2.googleapis.com/token", is_public=True)
-    @route("POST", "https://login.microsoftonline.com/common/oauth2/v2.0/token", is_public=True)
-    @route("POST", "https://auth.atlassian.com/oauth/token", is_public=True)
+    @declare_route("POST", "https://oauth2.googleapis.com/token", is_public=True)
+    @declare_route("POST", "https://login.microsoftonline.com/common/oauth2/v2.0/token", is_public=True)
+    @declare_route("POST", "https://auth.atlassian.com/oauth/token", is_public=True)
     def issue_standard_tokens(self, request: FakeRequest, **extra_fields: object) -> object:
         tokens = self._issue_tokens(request)
         return tokens | extra_fields if tokens else FakeResponse(400, {"error": "invalid_grant"})
 
-    @route("POST", "https://github.com/login/oauth/access_token", is_public=True)
+    @declare_route("POST", "https://github.com/login/oauth/access_token", is_public=True)
     def issue_github_tokens(self, request: FakeRequest) -> object:
         return self._issue_tokens(request) or {"error": "bad_refresh_token"}
 
-    @route("POST", "https://slack.com/api/oauth.v2.access", is_public=True)
+    @declare_route("POST", "https://slack.com/api/oauth.v2.access", is_public=True)
     def issue_slack_tokens(self, request: FakeRequest) -> object:
         if not (tokens := self._issue_tokens(request)):
             return {"ok": False, "error": "invalid_refresh_token"}
         return {"ok": True} | ({"authed_user": tokens} if "code" in request.body else tokens)
 
-    @route("POST", "https://discord.com/api/oauth2/token", is_public=True)
+    @declare_route("POST", "https://discord.com/api/oauth2/token", is_public=True)
     def issue_discord_tokens(self, request: FakeRequest) -> object:
         return self.issue_standard_tokens(request, guild={"id": GUILD_ID, "name": "Studio"})
 
-    @route("POST", "https://api.notion.com/v1/oauth/token", is_public=True)
+    @declare_route("POST", "https://api.notion.com/v1/oauth/token", is_public=True)
     def issue_notion_tokens(self, request: FakeRequest) -> object:
         if not (tokens := self._issue_tokens(request)):
             return FakeResponse(
@@ -104,9 +104,9 @@ class FakeOAuth(FakeApi):
             "owner": {"type": "workspace", "workspace": True},
         }
 
-    @route("POST", "https://oauth2.googleapis.com/revoke", is_public=True)
-    @route("POST", "https://discord.com/api/oauth2/token/revoke", is_public=True)
-    @route("POST", "https://api.notion.com/v1/oauth/revoke", is_public=True)
+    @declare_route("POST", "https://oauth2.googleapis.com/revoke", is_public=True)
+    @declare_route("POST", "https://discord.com/api/oauth2/token/revoke", is_public=True)
+    @declare_route("POST", "https://api.notion.com/v1/oauth/revoke", is_public=True)
     def revoke_token(self, request: FakeRequest) -> object:
         self.invalid_tokens.add(request.body["token"])
         return {}

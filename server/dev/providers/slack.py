@@ -1,4 +1,4 @@
-from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, route
+from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, declare_route
 
 API_URL = "https://slack.com/api"
 TEAM_ID = "T00000001"
@@ -52,22 +52,22 @@ class FakeSlack(FakeApi):
             return FakeResponse(429)
         return FakeResponse(200, {"ok": False, "error": ERROR_CODES[status]})
 
-    @route("GET", API_URL + "/auth.test")
+    @declare_route("GET", API_URL + "/auth.test")
     def get_identity(self, _request: FakeRequest) -> object:
         identity = {"team": "Studio", "user": "demo", "team_id": TEAM_ID, "user_id": USER_ID}
         return {"ok": True, "url": "https://slack.example.com/", **identity}
 
-    @route("GET", API_URL + "/auth.revoke")
+    @declare_route("GET", API_URL + "/auth.revoke")
     def revoke_token(self, _request: FakeRequest) -> object:
         return {"ok": True, "revoked": True}
 
-    @route("GET", API_URL + "/users.info")
+    @declare_route("GET", API_URL + "/users.info")
     def get_user(self, request: FakeRequest) -> object:
         profile = {"fields": None, **dict.fromkeys(PROFILE_TEXT_FIELDS, "")}
         user = {"id": request.query["user"], "name": "maya", "real_name": "Maya Chen", "profile": profile}
         return {"ok": True, "user": {**user, "is_bot": False, "is_app_user": False, "updated": 0}}
 
-    @route("GET", API_URL + "/conversations.list")
+    @declare_route("GET", API_URL + "/conversations.list")
     def list_channels(self, _request: FakeRequest) -> object:
         channel = {
             "id": CHANNEL_ID,
@@ -81,19 +81,19 @@ class FakeSlack(FakeApi):
         }
         return {"ok": True, "channels": [channel]}
 
-    @route("GET", API_URL + "/conversations.history")
+    @declare_route("GET", API_URL + "/conversations.history")
     def list_history(self, request: FakeRequest) -> object:
         messages = [message for message in reversed(self.items.values()) if "parent_user_id" not in message]
         return self._list_messages(request, messages)
 
-    @route("GET", API_URL + "/conversations.replies")
+    @declare_route("GET", API_URL + "/conversations.replies")
     def list_replies(self, request: FakeRequest) -> object:
         messages = [
             message for message in self.items.values() if message.get("thread_ts") == request.query["ts"]
         ]
         return self._list_messages(request, messages)
 
-    @route("POST", API_URL + "/chat.postMessage")
+    @declare_route("POST", API_URL + "/chat.postMessage")
     def post_message(self, request: FakeRequest) -> object:
         message = self._add_message(request.body)
         return {"ok": True, "channel": CHANNEL_ID, "ts": message["ts"], "message": message}

@@ -1,4 +1,4 @@
-from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, route
+from dev.providers.base import FakeApi, FakeRequest, FakeResponse, JsonObject, declare_route
 
 API_URL = "https://api.trello.com/1"
 BOARD_ID = "b" * 24
@@ -29,33 +29,33 @@ class FakeTrello(FakeApi):
     def build_error(self, status: int, message: str) -> FakeResponse:
         return FakeResponse(status, message.encode())
 
-    @route("GET", API_URL + "/members/me")
+    @declare_route("GET", API_URL + "/members/me")
     def get_member(self, _request: FakeRequest) -> object:
         return {"id": "e" * 24, "username": "demo"}
 
-    @route("GET", API_URL + "/members/me/boards")
+    @declare_route("GET", API_URL + "/members/me/boards")
     def list_boards(self, _request: FakeRequest) -> object:
         lists = [{"id": TO_DO_LIST_ID, "name": "To do"}, {"id": DONE_LIST_ID, "name": "Done"}]
         return [{"id": BOARD_ID, "name": "Bakery", "lists": lists}]
 
-    @route("GET", API_URL + "/lists/{id}/cards")
+    @declare_route("GET", API_URL + "/lists/{id}/cards")
     def list_cards(self, _request: FakeRequest, list_id: str) -> object:
         return [card for card in self.items.values() if card["idList"] == list_id and not card["closed"]]
 
-    @route("POST", API_URL + "/cards")
+    @declare_route("POST", API_URL + "/cards")
     def create_card(self, request: FakeRequest) -> object:
         return self.add_card(request.body)
 
-    @route("GET", API_URL + "/cards/{id}")
-    @route("PUT", API_URL + "/cards/{id}")
+    @declare_route("GET", API_URL + "/cards/{id}")
+    @declare_route("PUT", API_URL + "/cards/{id}")
     def get_or_update_card(self, request: FakeRequest, card_id: str) -> object:
         self.items[card_id] |= request.body or {}
         return self.items[card_id]
 
-    @route("POST", API_URL + "/cards/{id}/actions/comments")
+    @declare_route("POST", API_URL + "/cards/{id}/actions/comments")
     def add_comment(self, request: FakeRequest, card_id: str) -> object:
         return {"type": "commentCard", "data": {"text": request.body["text"], "card": {"id": card_id}}}
 
-    @route("DELETE", API_URL + "/tokens/{token}/")
+    @declare_route("DELETE", API_URL + "/tokens/{token}/")
     def revoke_token(self, _request: FakeRequest, _token: str) -> object:
         return FakeResponse(200)

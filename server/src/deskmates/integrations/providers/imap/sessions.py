@@ -39,7 +39,7 @@ ResultT = TypeVar("ResultT")
 _executor = ThreadPoolExecutor(32, "imap")
 
 
-def _connect(addresses: Sequence[str], port: int, tls_context: ssl.SSLContext) -> "IMAPClient":
+def _open_client(addresses: Sequence[str], port: int, tls_context: ssl.SSLContext) -> "IMAPClient":
     from imapclient import IMAPClient, SocketTimeout
 
     timeout = SocketTimeout(CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS)
@@ -75,7 +75,7 @@ def _run_session(
     credentials = client.credentials
     host, port = credentials["imap_host"], int(credentials["imap_port"])
     tls_context = create_tls_context(host, client.settings.mail_ca_file)
-    with _connect(addresses, port, tls_context) as imap:
+    with _open_client(addresses, port, tls_context) as imap:
         # The read timeout alone would not end a server that sends one byte at a time.
         deadline_timer = threading.Timer(SESSION_TIMEOUT_SECONDS, lambda: _abort_socket(imap.socket()))
         deadline_timer.start()

@@ -41,7 +41,7 @@ def _convert_error(host: str, error: Exception) -> ToolError:
     return ProviderRejectedError(message)
 
 
-async def _connect(smtp: aiosmtplib.SMTP, addresses: Sequence[str]) -> None:
+async def _connect_client(smtp: aiosmtplib.SMTP, addresses: Sequence[str]) -> None:
     for address in addresses[:-1]:
         with suppress(aiosmtplib.SMTPConnectError):
             await smtp.connect(hostname=address, timeout=CONNECT_TIMEOUT_SECONDS)
@@ -64,7 +64,7 @@ async def open_smtp_session(client: ProviderClient) -> AsyncIterator[aiosmtplib.
         timeout=READ_TIMEOUT_SECONDS,
     )
     try:
-        await _connect(smtp, addresses)
+        await _connect_client(smtp, addresses)
         if port != IMPLICIT_TLS_PORT:
             await smtp.ehlo()
             if not smtp.supports_extension("starttls"):
