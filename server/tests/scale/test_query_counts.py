@@ -47,7 +47,9 @@ OTHER_CASES = [
     ("GET /export/summary", None, 3),
     ("POST /agents", {"name": "Ada"}, 8),
     ("PATCH /agents/{agent_id}", {"archived": True}, 6),
-    ("PATCH /me", {"language": "es"}, 3),
+    ("PATCH /me", {"language": "en"}, 3),
+    # Another language also renames the guide.
+    ("PATCH /me", {"language": "es"}, 6),
     ("POST /tasks", {"title": "Pay"}, 6),
     ("POST /notes", {"title": "Ideas"}, 8),
     ("POST /reminders", {"text": "Call", "fireAt": "2099-01-01T09:00Z"}, 8),

@@ -48,7 +48,7 @@ REFERENCES = {
     "POST /notes": {"id": "note_id", "photoIds": "attachment_id"},
     "POST /reminders": {"id": "reminder_id"},
     "POST /routines": {"id": "routine_id", "agentId": "agent_id"},
-    "POST /tasks": {"id": "task_id"},
+    "POST /tasks": {"id": "task_id", "agentId": "agent_id"},
     "PATCH /notes/{note_id}": {"photoIds": "attachment_id"},
     "PATCH /integrations/accounts/{account_id}": {"updateAgentId": "agent_id"},
     "message:send": {"agentId": "agent_id", "attachmentIds": "attachment_id"},
