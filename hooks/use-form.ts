@@ -1,5 +1,5 @@
 import { useFormik, type FormikContextType, type FormikValues } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { ZodType } from 'zod';
 
 import { getErrorCode, logUnexpectedError } from '@/utils/app-error';
@@ -9,6 +9,7 @@ export type Form<Values> = FormikContextType<Values>;
 interface FormOptions<Values> {
   /** Its messages are error codes, which `FormField` shows as `errors.<code>`. */
   schema: ZodType<Values>;
+  /** The form follows changes of these, such as those of a sync, until the user edits it. */
   initialValues: Values;
   /** Receives the parsed values. The code of a rejection becomes `status`, for `FormError`. */
   onSubmit(values: Values): Promise<void>;
@@ -20,7 +21,7 @@ export function useForm<Values extends FormikValues>({
   onSubmit,
 }: FormOptions<Values>): Form<Values> {
   const isRequestPending = useRef(false);
-  return useFormik<Values>({
+  const form = useFormik<Values>({
     initialValues,
     validate(values) {
       const errors: Record<string, string> = {};
@@ -43,4 +44,14 @@ export function useForm<Values extends FormikValues>({
       }
     },
   });
+
+  const resetUneditedForm = useEffectEvent((serializedValues: string) => {
+    if (!form.dirty && serializedValues !== JSON.stringify(form.initialValues)) {
+      form.resetForm({ values: initialValues });
+    }
+  });
+  const serializedInitialValues = JSON.stringify(initialValues);
+  useEffect(() => resetUneditedForm(serializedInitialValues), [serializedInitialValues]);
+
+  return form;
 }

@@ -15,7 +15,7 @@ interface RecordFormOptions<Name extends EditableCollection, Values> {
   /** Undefined for a new record. */
   recordId: string | undefined;
   schema: ZodType<Values>;
-  getInitialValues(): Values;
+  initialValues: Values;
   convertToFields(values: Values): CreateFields<Name>;
   /** Receives the fields about to be queued. It may add to them, or throw an `AppError`. */
   prepareChanges?(changes: UpdateFields<Name>, values: Values): UpdateFields<Name>;
@@ -32,19 +32,20 @@ export function useRecordForm<Name extends EditableCollection, Values extends Fo
   collection,
   recordId,
   schema,
-  getInitialValues,
+  initialValues,
   convertToFields,
   prepareChanges = (changes) => changes,
 }: RecordFormOptions<Name, Values>): RecordForm<Values> {
   const account = useAccount();
   const [newRecordId] = useState(randomUUID);
-  const [initialValues] = useState(getInitialValues);
   const form = useForm({ schema, initialValues, onSubmit: saveRecord });
   const releaseGuard = useDiscardGuard(form.dirty);
 
   async function saveRecord(values: Values): Promise<void> {
     const fields = convertToFields(values);
-    const initialFields: Record<string, unknown> = recordId ? convertToFields(initialValues) : {};
+    const initialFields: Record<string, unknown> = recordId
+      ? convertToFields(form.initialValues)
+      : {};
     const changedEntries = Object.entries(fields).filter(
       ([name, value]) => value !== initialFields[name],
     );

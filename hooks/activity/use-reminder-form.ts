@@ -21,12 +21,12 @@ export function useReminderForm(
     collection: 'reminders',
     recordId: reminder?.id,
     schema,
-    getInitialValues: () => ({
+    initialValues: {
       text: reminder?.text ?? '',
       schedule: reminder
         ? parseSchedule(reminder.rrule, convertToLocalTime(reminder.fireAt, timezone))
         : parseSchedule(null, getNextFullHour(timezone)),
-    }),
+    },
     convertToFields: ({ text, schedule }) => ({
       text,
       fireAt: convertToInstant(schedule, timezone),

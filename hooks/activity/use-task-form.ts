@@ -4,6 +4,7 @@ import { useUser } from '@/hooks/use-records';
 import type { TaskPublic } from '@/types/api.generated';
 import { convertToInstant, convertToLocalTime, END_OF_DAY } from '@/utils/local-time';
 
+import { useCurrentTime } from './use-current-time';
 import { useRecordForm, type RecordForm } from './use-record-form';
 
 const schema = z.object({
@@ -16,17 +17,18 @@ const schema = z.object({
 
 export function useTaskForm(task: TaskPublic | undefined): RecordForm<z.infer<typeof schema>> {
   const { timezone } = useUser();
+  const currentTime = useCurrentTime();
   return useRecordForm({
     collection: 'tasks',
     recordId: task?.id,
     schema,
-    getInitialValues: () => ({
+    initialValues: {
       title: task?.title ?? '',
       notes: task?.notes ?? '',
       hasDueDate: Boolean(task?.due),
-      ...convertToLocalTime(task?.due ?? Date.now(), timezone),
+      ...convertToLocalTime(task?.due ?? currentTime, timezone),
       ...(!task?.due && { time: END_OF_DAY }),
-    }),
+    },
     convertToFields: ({ title, notes, hasDueDate, ...dueTime }) => ({
       title,
       notes: notes || null,

@@ -26,14 +26,13 @@ export function useAgentForm(agent?: AgentPublic): AgentForm {
   const account = useAccount();
   // The id is fixed for the life of the form, so saving again after a timeout creates no duplicate.
   const [newAgentId] = useState(randomUUID);
-  const [initialValues] = useState(() => getAgentFormValues(agent));
-
+  const initialValues = getAgentFormValues(agent);
   const form = useForm({ schema: agentFormSchema, initialValues, onSubmit: saveAgent });
   const releaseGuard = useDiscardGuard(form.dirty);
 
   async function saveAgent(values: AgentFormValues): Promise<void> {
     if (agent) {
-      await updateAgent(account, agent.id, getAgentChanges(initialValues, values));
+      await updateAgent(account, agent.id, getAgentChanges(form.initialValues, values));
       releaseGuard();
       navigateBack();
     } else {

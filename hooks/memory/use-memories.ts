@@ -21,7 +21,7 @@ export function useMemoryForm(memory: MemoryPublic | undefined): RecordForm<{ te
     collection: 'memories',
     recordId: memory?.id,
     schema,
-    getInitialValues: () => ({ text: memory?.text ?? '' }),
+    initialValues: { text: memory?.text ?? '' },
     convertToFields: (values) => values,
   });
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { z } from 'zod';
 
 import type { RecordForm } from '@/hooks/activity/use-record-form';
@@ -21,11 +20,11 @@ const schema = z
 export function useQuietHoursForm(): RecordForm<z.infer<typeof schema>> {
   const account = useAccount();
   const { quietHours } = useUser();
-  const [initialValues] = useState({
+  const initialValues = {
     isEnabled: Boolean(quietHours),
     ...DEFAULT_QUIET_HOURS,
     ...quietHours,
-  });
+  };
   const form = useForm({
     schema,
     initialValues,

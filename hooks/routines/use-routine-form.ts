@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { PULSE_TEMPLATES } from '@/constants/pulse-templates';
+import { useCurrentTime } from '@/hooks/activity/use-current-time';
 import { useRecordForm, type RecordForm } from '@/hooks/activity/use-record-form';
 import { useUser } from '@/hooks/use-records';
 import type { RoutinePublic } from '@/types/api.generated';
@@ -29,6 +30,7 @@ export function useRoutineForm(
 ): RecordForm<RoutineFormValues> {
   const { t } = useTranslation('routines');
   const { timezone } = useUser();
+  const currentTime = useCurrentTime();
   const [defaultAgent] = useRoutineAgents();
 
   function getInitialValues(): RoutineFormValues {
@@ -38,7 +40,7 @@ export function useRoutineForm(
       return { agentId, title, prompt, isPulse, schedule };
     }
     const template = PULSE_TEMPLATES.find(({ name }) => name === templateName);
-    const { date } = convertToLocalTime(Date.now(), timezone);
+    const { date } = convertToLocalTime(currentTime, timezone);
     return {
       agentId: defaultAgent?.id ?? '',
       title: template ? t(`templates.${template.name}.title`) : '',
@@ -52,7 +54,7 @@ export function useRoutineForm(
     collection: 'routines',
     recordId: routine?.id,
     schema,
-    getInitialValues,
+    initialValues: getInitialValues(),
     convertToFields: ({ schedule, ...fields }) => ({
       ...fields,
       rrule: buildRule(schedule),

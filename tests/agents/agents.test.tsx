@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAgent } from '@/tests/support/builders';
-import { enterText, press, TestApp } from '@/tests/support/test-app';
+import { applyChange, enterText, press, TestApp } from '@/tests/support/test-app';
 
 let app: TestApp;
 beforeEach(() => {
@@ -85,6 +85,29 @@ describe('editing', () => {
     expect(app.server.getRequestBodies(`PATCH /agents/${agent.id}`)).toEqual([
       { instructions: 'Be brief' },
     ]);
+  });
+
+  const renameOnAnotherDevice = () =>
+    applyChange(() => app.server.update('agents', agent.id, { name: 'Ada' }));
+
+  test('shows a change from another device while nothing is edited', async () => {
+    await screen.findByDisplayValue('Otto');
+
+    await renameOnAnotherDevice();
+
+    expect(await screen.findByDisplayValue('Ada')).toBeOnTheScreen();
+  });
+
+  test('saves typed text without undoing a change from another device', async () => {
+    await enterText('Instructions', 'Be brief');
+
+    await renameOnAnotherDevice();
+    await press('Save');
+
+    expect(app.server.get('agents', agent.id)).toMatchObject({
+      name: 'Ada',
+      instructions: 'Be brief',
+    });
   });
 
   test('archiving takes the agent off the grid', async () => {
