@@ -77,8 +77,10 @@ test('fault 30: at the bottom, the list follows a stream', async ({ page }) => {
 
 test('fault 30: the visible row stays put when older rows load during a stream', async ({
   page,
+  takeScreenshots,
 }) => {
   await scrollToTop(page);
+  await takeScreenshots('older-page');
   const visibleRow = getVisibleText(page, `Row ${NEWEST_PAGE_START + 1}:`);
   const expectedTop = await getTop(visibleRow);
 
@@ -86,8 +88,11 @@ test('fault 30: the visible row stays put when older rows load during a stream',
   releaseOlderPage();
   await expect(getVisibleText(page, `Row ${NEWEST_PAGE_START}:`)).toBeAttached();
   streamParagraphs(5);
+  // Rows can still move while the new ones are measured, and no event marks the end of that.
+  await page.waitForTimeout(1_000);
 
   await expect.poll(async () => Math.abs((await getTop(visibleRow)) - expectedTop)).toBeLessThan(2);
+  await expect(getButton(page, 'Earlier messages')).toBeHidden();
   await getButton(page, 'Jump to latest').click();
   await expect(getVisibleText(page, 'Paragraph 11.')).toBeInViewport();
 });

@@ -1,26 +1,43 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { MIN_TARGET_SIZE } from '@/constants/theme';
-import type { ThreadPages } from '@/hooks/chat/use-thread-pages';
+import { shadow, spacing } from '@/constants/theme';
 
-/** Keeps its height when there is no older page, so that the rows beneath it do not move. */
-export function OlderPageIndicator({ pages }: { pages: ThreadPages }): ReactElement {
+interface OlderPageIndicatorProps {
+  isLoading: boolean;
+  hasFailed: boolean;
+  onPress: () => void;
+}
+
+/**
+ * Floats over the start of the list. The space of a list header would go to an unmeasured row of the
+ * older page, and FlashList would anchor to that row and move the visible ones.
+ */
+export function OlderPageIndicator({
+  isLoading,
+  hasFailed,
+  onPress,
+}: OlderPageIndicatorProps): ReactElement {
   const { t } = useTranslation('chat');
   return (
-    <View style={styles.indicator}>
-      {pages.hasOlderPage && (
-        <Button
-          variant="text"
-          label={t(pages.errorCode ? 'olderPage.retry' : 'olderPage.load')}
-          isLoading={pages.isLoading}
-          onPress={pages.loadNextPage}
-        />
-      )}
-    </View>
+    <Button
+      variant="tonal"
+      label={t(hasFailed ? 'olderPage.retry' : 'olderPage.load')}
+      isLoading={isLoading}
+      onPress={onPress}
+      style={styles.button}
+    />
   );
 }
 
-const styles = StyleSheet.create({ indicator: { minHeight: MIN_TARGET_SIZE } });
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    top: spacing.xs,
+    alignSelf: 'center',
+    maxWidth: '90%',
+    boxShadow: shadow.composer,
+  },
+});

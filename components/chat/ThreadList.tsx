@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } 
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useListStart } from '@/hooks/chat/use-list-start';
 import { useThreadItems } from '@/hooks/chat/use-thread-items';
 import { useThreadPages } from '@/hooks/chat/use-thread-pages';
 import type { AgentPublic } from '@/types/api.generated';
@@ -41,6 +42,7 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
   const list = useRef<FlashListRef<ThreadItem>>(null);
   const scrollOffset = useRef(Infinity);
   const [isFollowing, setIsFollowing] = useState(true);
+  const { isAtStart, updateScrollPosition } = useListStart(items);
 
   // Sending a message returns to the end from anywhere in the history.
   const lastItem = items.at(-1);
@@ -84,15 +86,24 @@ export function ThreadList({ agent }: { agent: AgentPublic }): ReactElement {
         renderItem={renderItem}
         drawDistance={500}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onScroll={({ nativeEvent }) => updateFollowing(nativeEvent)}
+        onScroll={({ nativeEvent }) => {
+          updateFollowing(nativeEvent);
+          updateScrollPosition(nativeEvent);
+        }}
         onContentSizeChange={keepEndVisible}
         onStartReached={pages.hasOlderPage ? pages.loadNextPage : undefined}
         onStartReachedThreshold={1}
-        ListHeaderComponent={<OlderPageIndicator pages={pages} />}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {isAtStart && pages.hasOlderPage && (
+        <OlderPageIndicator
+          isLoading={pages.isLoading}
+          hasFailed={pages.errorCode !== null}
+          onPress={pages.loadNextPage}
+        />
+      )}
       {!isFollowing && (
         <JumpToLatestButton onPress={() => list.current?.scrollToEnd({ animated: false })} />
       )}

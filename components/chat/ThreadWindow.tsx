@@ -7,10 +7,10 @@ import { Button } from '@/components/common/Button';
 import { QueryContent } from '@/components/common/QueryContent';
 import { spacing } from '@/constants/theme';
 import { showLatestMessages } from '@/hooks/chat/use-linked-sequence';
+import { useListStart } from '@/hooks/chat/use-list-start';
 import { useThreadWindow } from '@/hooks/chat/use-thread-window';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import type { AgentPublic } from '@/types/api.generated';
-import { getErrorCode } from '@/utils/app-error';
 import type { ThreadItem } from '@/utils/thread-items';
 
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -35,49 +35,54 @@ function WindowList({ agent, sequence, query, items }: WindowListProps): ReactEl
   const [initialIndex] = useState(() => Math.max(items.findIndex(isLinked), 0));
   // Rows added above the linked one before it is laid out would take its index.
   const [isPositioned, setIsPositioned] = useState(false);
+  const { isAtStart, updateScrollPosition } = useListStart(items);
   const canLoadPage = isPositioned && !query.isFetching && !query.isError;
   const loadOlderPage = (): void => void query.fetchPreviousPage();
   const loadNewerPage = (): void => void query.fetchNextPage();
 
   return (
-    <FlashList
-      testID="thread-window"
-      data={items}
-      keyExtractor={({ key }) => key}
-      renderItem={({ item }) => (
-        <View style={isLinked(item) && { backgroundColor: colors.warningContainer }}>
-          <ThreadRow item={item} agentId={agent.id} agentName={agent.name} agentIcon={agent.icon} />
-        </View>
-      )}
-      initialScrollIndex={initialIndex}
-      onLoad={() => setIsPositioned(true)}
-      onStartReached={canLoadPage && query.hasPreviousPage ? loadOlderPage : undefined}
-      onEndReached={canLoadPage && query.hasNextPage ? loadNewerPage : undefined}
-      ListHeaderComponent={
+    <>
+      <FlashList
+        testID="thread-window"
+        data={items}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => (
+          <View style={isLinked(item) && { backgroundColor: colors.warningContainer }}>
+            <ThreadRow
+              item={item}
+              agentId={agent.id}
+              agentName={agent.name}
+              agentIcon={agent.icon}
+            />
+          </View>
+        )}
+        initialScrollIndex={initialIndex}
+        onLoad={() => setIsPositioned(true)}
+        onStartReached={canLoadPage && query.hasPreviousPage ? loadOlderPage : undefined}
+        onEndReached={canLoadPage && query.hasNextPage ? loadNewerPage : undefined}
+        onScroll={({ nativeEvent }) => updateScrollPosition(nativeEvent)}
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              variant="text"
+              label={t(query.isFetchNextPageError ? 'common:actions.tryAgain' : 'loadNewer')}
+              isLoading={query.isFetchingNextPage}
+              onPress={loadNewerPage}
+            />
+          ) : null
+        }
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isAtStart && query.hasPreviousPage && (
         <OlderPageIndicator
-          pages={{
-            isCurrent: true,
-            hasOlderPage: query.hasPreviousPage,
-            isLoading: query.isFetchingPreviousPage,
-            errorCode: query.isFetchPreviousPageError ? getErrorCode(query.error) : null,
-            loadNextPage: loadOlderPage,
-          }}
+          isLoading={query.isFetchingPreviousPage}
+          hasFailed={query.isFetchPreviousPageError}
+          onPress={loadOlderPage}
         />
-      }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Button
-            variant="text"
-            label={t(query.isFetchNextPageError ? 'common:actions.tryAgain' : 'loadNewer')}
-            isLoading={query.isFetchingNextPage}
-            onPress={loadNewerPage}
-          />
-        ) : null
-      }
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+      )}
+    </>
   );
 }
 
