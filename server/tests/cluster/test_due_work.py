@@ -16,12 +16,14 @@ async def test_each_due_reminder_is_delivered_once(user, remote_user, start_node
     for index in range(REMINDER_COUNT):
         await user.create_record("/reminders", text=f"Number {index}", fireAt=fire_at)
 
-    async def have_all_fired():
-        return all(reminder["state"] == "fired" for reminder in await user.list_items("/reminders"))
+    guide = await user.get_guide()
 
-    await wait_until(have_all_fired)
+    async def are_all_posted():
+        return len(await user.list_messages(guide)) >= REMINDER_COUNT
 
-    texts = [message["text"] for message in await user.list_messages(await user.get_guide())]
+    await wait_until(are_all_posted)
+
+    texts = [message["text"] for message in await user.list_messages(guide)]
     assert sorted(texts) == sorted(f"Reminder: Number {index}" for index in range(REMINDER_COUNT))
 
 
