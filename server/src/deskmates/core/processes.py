@@ -12,7 +12,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
-from typing import ParamSpec, TypeVar
+from typing import IO, Any, ParamSpec, TypeVar
 
 import structlog
 
@@ -48,13 +48,18 @@ class ProcessError(DeskmatesError):
         self.status_code = cause.status_code
 
 
-async def _run_worker(request: bytes, limits: ProcessLimits, working_directory: str) -> bytes:
+def _load_result(working_directory: str) -> Any:
+    with Path(working_directory, RESULT_FILE_NAME).open("rb") as result_file:
+        return pickle.load(result_file)
+
+
+async def _run_worker(request_file: IO[bytes], limits: ProcessLimits, working_directory: str) -> None:
     environment = select_environment_variables(INHERITED_VARIABLE_NAMES)
     process = await asyncio.create_subprocess_exec(
         *WORKER_COMMAND,
         str(limits.timeout_seconds),
         str(limits.memory_bytes),
-        stdin=asyncio.subprocess.PIPE,
+        stdin=request_file,
         stdout=asyncio.subprocess.DEVNULL,
         stderr=asyncio.subprocess.PIPE,
         cwd=working_directory,
@@ -63,7 +68,7 @@ async def _run_worker(request: bytes, limits: ProcessLimits, working_directory: 
     )
     try:
         async with asyncio.timeout(limits.timeout_seconds):
-            _, error_output = await process.communicate(request)
+            _, error_output = await process.communicate()
     except TimeoutError:
         message = f"Processing the file exceeded timeout_seconds={limits.timeout_seconds}"
         raise ProcessError(ResourceLimitError(message)) from None
@@ -77,7 +82,6 @@ async def _run_worker(request: bytes, limits: ProcessLimits, working_directory: 
         logger.error("worker_failed", exit_code=process.returncode, output=output)
         error_type = ResourceLimitError if -(process.returncode or 0) in LIMIT_SIGNALS else WorkerError
         raise ProcessError(error_type(f"Processing the file ended with exit_code={process.returncode}"))
-    return await asyncio.to_thread(Path(working_directory, RESULT_FILE_NAME).read_bytes)
 
 
 class ProcessRunner:
@@ -94,13 +98,16 @@ class ProcessRunner:
     ) -> ResultT:
         """Call the module-level `function` in a new process, inside an empty temporary directory."""
         async with self._semaphores.setdefault(limits, asyncio.Semaphore(limits.max_concurrency)):
-            request = pickle.dumps(partial(function, *args, **kwargs))
             working_directory = tempfile.mkdtemp(prefix="deskmates-")
             try:
-                response = await _run_worker(request, limits, working_directory)
+                # Through a file, `pickle` transfers large byte strings without a copy and without the GIL.
+                with tempfile.TemporaryFile() as request_file:
+                    await asyncio.to_thread(pickle.dump, partial(function, *args, **kwargs), request_file)
+                    request_file.seek(0)
+                    await _run_worker(request_file, limits, working_directory)
+                result: ResultT | WorkerError = await asyncio.to_thread(_load_result, working_directory)
             finally:
                 await asyncio.to_thread(shutil.rmtree, working_directory, ignore_errors=True)
-        result: ResultT | WorkerError = pickle.loads(response)
         if isinstance(result, WorkerError):
             raise ProcessError(result)
         return result
