@@ -7,6 +7,7 @@ from sqlmodel import delete, select
 from deskmates.core.errors import DeskmatesError
 from deskmates.documents import extractor
 from deskmates.search import indexing
+from deskmates.search.full_text import MAX_COMPLETION_COUNT
 from deskmates.search.models import SearchDocument
 from deskmates.users.models import User
 from dev.model_server import call_tool
@@ -60,6 +61,25 @@ async def test_message_result_has_its_position_and_highlight(user, agent, socket
         ("plumb", True),
         ("er comes at 9", False),
     ]
+
+
+@pytest.mark.parametrize("word_count", [MAX_COMPLETION_COUNT, MAX_COMPLETION_COUNT + 1])
+async def test_prefix_finds_every_word_that_starts_with_it(user, word_count):
+    words = ["inv", "invж", *(f"inv{index}" for index in range(word_count - 2))]
+    expected_ids = [(await user.create_record("/tasks", title=word))["id"] for word in words]
+    await user.create_record("/tasks", title="in inu inw")
+
+    assert await list_result_ids(user, "inv", limit=50) == expected_ids[::-1]
+
+
+async def test_prefix_finds_the_words_that_follow_a_deleted_one(user):
+    deleted_task = await user.create_record("/tasks", title="invite")
+    task = await user.create_record("/tasks", title="invoice")
+    await list_result_ids(user, "inv")
+
+    await user.delete(f"/tasks/{deleted_task['id']}")
+
+    assert await list_result_ids(user, "inv") == [task["id"]]
 
 
 @pytest.mark.parametrize(

@@ -19,11 +19,22 @@ INDEX_NAME = "search_index"
 # A PostgreSQL tsvector holds less than 1 MiB.
 MAX_TERMS_BYTES = 1_000_000
 MAX_DOCUMENT_ID = 2**63 - 1
+MAX_COMPLETION_COUNT = 32
 
 _SQLITE_CONDITION = text(
     "id IN (SELECT rowid FROM search_index WHERE search_index MATCH :expression AND rowid < :before_id "
     "ORDER BY rowid DESC LIMIT :row_limit)"
 )
+# Each step seeks past all instances of the previous token, since a space sorts before any of its characters.
+_SELECT_COMPLETIONS = text("""
+    WITH RECURSIVE completions(token) AS (
+        SELECT (SELECT term FROM search_index_instances WHERE term >= :prefix)
+        UNION ALL
+        SELECT (SELECT term FROM search_index_instances WHERE term >= token || ' ')
+        FROM completions WHERE instr(token, :prefix) = 1
+    )
+    SELECT token FROM completions WHERE instr(token, :prefix) = 1 LIMIT :row_limit
+""")
 _POSTGRESQL_CONDITION = text("array_to_tsvector(string_to_array(terms, ' ')) @@ CAST(:expression AS tsquery)")
 
 
@@ -39,6 +50,18 @@ def encode_terms(partition_id: int, kind: SearchKind, terms: Sequence[str]) -> s
     """Build the value of `SearchDocument.terms`."""
     tokens = [_encode_kind(partition_id, kind), *(_encode_term(partition_id, term) for term in terms)]
     return " ".join(tokens).encode()[:MAX_TERMS_BYTES].decode(errors="ignore").rstrip()
+
+
+def _format_prefix_query(session: DatabaseSession, prefix: str) -> str:
+    """List the indexed tokens that start with `prefix` as alternatives, if there are few.
+
+    FTS5 reads all documents of a prefix, but only as many of a whole token as the page needs.
+    """
+    parameters = {"prefix": prefix, "row_limit": MAX_COMPLETION_COUNT + 1}
+    tokens = session.connection().scalars(_SELECT_COMPLETIONS, parameters).all()
+    if not 0 < len(tokens) <= MAX_COMPLETION_COUNT:
+        return f'"{prefix}"*'
+    return "(" + " OR ".join(f'"{token}"' for token in tokens) + ")"
 
 
 def find_documents(
@@ -59,7 +82,9 @@ def find_documents(
     record_id = func.coalesce(*(source.reference_column for source in SOURCES.values()))
     statement = select(document_id, col(SearchDocument.kind), record_id)
     if session.get_bind().dialect.name == "sqlite":
-        expression = " AND ".join(f'"{token}"' + "*" * is_prefix for token, is_prefix in tokens)
+        expression = " AND ".join(
+            _format_prefix_query(session, token) if is_prefix else f'"{token}"' for token, is_prefix in tokens
+        )
         is_match = _SQLITE_CONDITION.bindparams(
             expression=expression, before_id=before_id, row_limit=row_limit
         )

@@ -11,6 +11,7 @@ SQLITE_STATEMENTS = [
         terms, content=search_documents, content_rowid=id, tokenize=ascii, detail=none, columnsize=0
     )
     """,
+    "CREATE VIRTUAL TABLE search_index_instances USING fts5vocab(search_index, instance)",
     """
     CREATE TRIGGER search_documents_insert AFTER INSERT ON search_documents
     BEGIN INSERT INTO search_index (rowid, terms) VALUES (NEW.id, NEW.terms); END
