@@ -9,7 +9,7 @@ from deskmates.turns.lifecycle import claim_after_enqueue
 from deskmates.turns.service import enqueue_turn
 from dev.statement_log import DATA_STATEMENT_PATTERN
 
-MAX_STATEMENT_COUNT = 21
+MAX_STATEMENT_COUNT = 20
 
 
 def record_committed_transactions(engine):

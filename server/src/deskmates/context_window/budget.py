@@ -185,11 +185,12 @@ def fit_request(
     tool_budget = min(
         input_budget * MAX_TOOL_SHARE, input_budget * MAX_SYSTEM_PROMPT_AND_TOOL_SHARE - system_tokens
     )
-    tools = select_tools(context.tools, context.rows, int(tool_budget))
+    tools, tool_tokens = context.tools, estimate_tool_tokens(context.tools)
+    if tool_tokens > tool_budget:
+        tools = select_tools(tools, context.rows, int(tool_budget))
+        tool_tokens = estimate_tool_tokens(tools)
     summary_budget = compute_summary_budget(context_tokens)
-    free_tokens = (
-        input_budget - system_tokens - estimate_tool_tokens(tools) - summary_budget - NOTICE_RESERVE_TOKENS
-    )
+    free_tokens = input_budget - system_tokens - tool_tokens - summary_budget - NOTICE_RESERVE_TOKENS
 
     image_limit = min(max(int(free_tokens * MAX_IMAGE_SHARE) // IMAGE_TOKENS, 1), MAX_IMAGE_COUNT)
     image_count = 0 if attachments.are_images_refused else min(attachments.count_images(), image_limit)

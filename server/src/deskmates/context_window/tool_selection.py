@@ -44,9 +44,7 @@ def _iterate_used_names(rows: Sequence[MessageRow]) -> Iterator[str]:
 def select_tools(
     tools: Sequence[ToolDefinition], rows: Sequence[MessageRow], token_budget: int
 ) -> Sequence[ToolDefinition]:
-    """Return all tools if they fit, or else the recently used, the first registered and a loader."""
-    if estimate_tool_tokens(tools) <= token_budget:
-        return tools
+    """Return the recently used and the first registered tools that fit, and a loader for the others."""
     tools_by_name = {tool.name: tool for tool in tools}
     ranked_names = dict.fromkeys([READ_RESULT_TOOL.name, *_iterate_used_names(rows), *tools_by_name])
     remaining_tokens = token_budget - estimate_tool_tokens([_build_loader_definition(tools)])

@@ -27,6 +27,8 @@ def _load_record(session: DatabaseSession, model: type[OwnedT], record_id: UUID)
     if session.identity_key(model, record_id) in session.identity_map:
         return session.get(model, record_id)
     record: OwnedT | None = session.scalar(_build_select_by_id(model), {"id": record_id})
+    # The identity map holds weak references, so an unreferenced record would be queried again.
+    session.info.setdefault("loaded_records", []).append(record)
     return record
 
 
