@@ -4,6 +4,8 @@ import uvicorn
 from fastapi import FastAPI
 
 SHUTDOWN_TIMEOUT_SECONDS = 5
+# Longer than a proxy keeps an idle connection, or it could send a request on one that is being closed.
+KEEP_ALIVE_TIMEOUT_SECONDS = 130
 
 
 def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
@@ -20,6 +22,7 @@ def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         log_config=None,
         log_level="warning",
         forwarded_allow_ips=[str(network) for network in app.state.resources.settings.trusted_proxies],
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
     return uvicorn.Server(config)
