@@ -26,6 +26,19 @@ async def test_fault_7_failed_call_shows_its_reason_and_reaches_the_model(user, 
     assert await user.list_items("/reminders") == []
 
 
+async def test_task_with_only_a_date_is_due_at_the_end_of_that_day(user, agent):
+    await user.run_tool(agent, "create_task", title="Pay", due="2027-01-15")
+
+    [task] = await user.list_items("/tasks")
+    assert task["due"] == "2027-01-15T23:59:00Z"
+
+
+async def test_reminder_with_only_a_date_is_a_tool_error(user, agent):
+    message = await user.run_tool(agent, "create_reminder", text="Call", fire_at="2027-01-15")
+
+    assert "no time of day" in message["error"]["message"]
+
+
 @pytest.mark.parametrize("arguments", ['{"title": "Pay', "", {"title": "Pay", "deadline": "soon"}])
 async def test_invalid_arguments_are_a_tool_error(user, agent, socket, model, arguments):
     model.queue_replies(ScriptedReply(tool_calls=[ScriptedCall("create_task", arguments)]))

@@ -6,19 +6,19 @@ from sqlmodel import col
 from deskmates.core.database import DatabaseSession
 from deskmates.core.pagination import list_records
 from deskmates.core.schemas import declare_optional
-from deskmates.core.timezones import LocalDateTime, format_local_time
+from deskmates.core.timezones import format_local_time
 from deskmates.recurrence.rules import RuleText
 from deskmates.reminders import service
 from deskmates.reminders.models import UPCOMING_STATES, Reminder
 from deskmates.reminders.schemas import ReminderCard, ReminderCreate, ReminderText, ReminderUpdate
 from deskmates.tools.listing import ListArguments, build_list_result
-from deskmates.tools.times import convert_future_time
+from deskmates.tools.times import FireTime, convert_future_time
 from deskmates.tools.types import DatabaseTool, Tool, ToolArguments, ToolResult, TurnContext
 
 
 class CreateReminderArguments(ToolArguments):
     text: ReminderText
-    fire_at: LocalDateTime
+    fire_at: FireTime
     rrule: RuleText | None = Field(
         default=None, description="RFC 5545 rule to repeat by, such as FREQ=DAILY."
     )
@@ -30,7 +30,7 @@ class ReminderIdArguments(ToolArguments):
 
 class UpdateReminderArguments(ReminderIdArguments):
     text: ReminderText = declare_optional()
-    fire_at: LocalDateTime = declare_optional()
+    fire_at: FireTime = declare_optional()
     rrule: RuleText | None = declare_optional()
 
 

@@ -5,19 +5,19 @@ from sqlmodel import col
 from deskmates.core.database import DatabaseSession
 from deskmates.core.pagination import list_records
 from deskmates.core.schemas import declare_optional
-from deskmates.core.timezones import LocalDateTime, format_local_time
+from deskmates.core.timezones import format_local_time
 from deskmates.tasks import service
 from deskmates.tasks.models import Task
 from deskmates.tasks.schemas import TaskCard, TaskCreate, TaskNotes, TaskTitle, TaskUpdate
 from deskmates.tools.listing import ListArguments, build_list_result
-from deskmates.tools.times import convert_future_time
+from deskmates.tools.times import DueTime, convert_future_time
 from deskmates.tools.types import DatabaseTool, Tool, ToolArguments, ToolResult, TurnContext
 
 
 class CreateTaskArguments(ToolArguments):
     title: TaskTitle
     notes: TaskNotes | None = None
-    due: LocalDateTime | None = None
+    due: DueTime | None = None
 
 
 class ListTasksArguments(ListArguments):
@@ -31,7 +31,7 @@ class TaskIdArguments(ToolArguments):
 class UpdateTaskArguments(TaskIdArguments):
     title: TaskTitle = declare_optional()
     notes: TaskNotes | None = declare_optional()
-    due: LocalDateTime | None = declare_optional()
+    due: DueTime | None = declare_optional()
     done: bool = declare_optional()
 
 
