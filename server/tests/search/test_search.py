@@ -29,9 +29,7 @@ async def list_result_ids(user, query, **parameters):
 def read_indexed_terms(session):
     terms = list(session.exec(select(SearchDocument.terms)))
     if session.get_bind().dialect.name == "sqlite":
-        session.exec(text("CREATE VIRTUAL TABLE temp.terms USING fts5vocab(main, search_index, row)"))
-        terms += session.exec(text("SELECT term FROM temp.terms")).scalars()
-        session.exec(text("DROP TABLE temp.terms"))
+        terms += session.exec(text("SELECT term FROM search_index_instances")).scalars()
     return " ".join(terms)
 
 

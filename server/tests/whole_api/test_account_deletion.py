@@ -68,10 +68,7 @@ async def test_deletion_leaves_no_row_and_no_file(server, settings, user, record
 @requires_sqlite
 async def test_deletion_empties_the_full_text_index(server, user, record_ids):
     def count_terms(session):
-        session.exec(
-            text("CREATE VIRTUAL TABLE IF NOT EXISTS temp.terms USING fts5vocab(main, search_index, row)")
-        )
-        return session.exec(text("SELECT count(*) FROM temp.terms")).scalar()
+        return session.exec(text("SELECT count(*) FROM search_index_instances")).scalar()
 
     assert await server.database.run_transaction(count_terms) > 0
 
